@@ -1,0 +1,38 @@
+"""The test logins, `<account>@sundry.test`."""
+
+from datetime import timedelta
+
+from django.utils import timezone
+
+from accounts.models import User
+from plans.catalog import PLANS, PlanId
+from plans.credits import get_period_start
+
+PLAN_BY_ACCOUNT = {
+    "trial": PlanId.FREE,
+    "free": PlanId.FREE,
+    "free-exhausted": PlanId.FREE,
+    "starter": PlanId.STARTER,
+    "pro": PlanId.PRO,
+    "premium": PlanId.PREMIUM,
+    "premium-family-full": PlanId.PREMIUM,
+}
+
+
+def reset_test_account(*, account: str, email: str = "") -> User:
+    """Put the user with `email` into the state that `account` names, creating it if needed."""
+    now = timezone.now()
+    plan_id = PLAN_BY_ACCOUNT[account]
+    user, _ = User.objects.update_or_create(
+        email=email or f"{account}@sundry.test",
+        defaults={
+            "plan_id": plan_id,
+            "renews_at": None if plan_id == PlanId.FREE else now + timedelta(days=30),
+            "trial_ends_at": now + timedelta(days=5 if account == "trial" else -7),
+        },
+    )
+    credit_limit = PLANS[plan_id].monthly_ai_credits or 0
+    user.ai_credits_used = credit_limit if account == "free-exhausted" else 0
+    user.ai_credits_period_start = get_period_start(user)
+    user.save()
+    return user
