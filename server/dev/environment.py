@@ -26,10 +26,17 @@ def load_environment(*, database_suffix: str = "") -> None:
         "EMAIL_HASH_KEY": "development-only",
         # 10.0.2.2 is the host machine as the Android emulator sees it.
         "ALLOWED_HOSTS": "localhost,127.0.0.1,10.0.2.2",
-        "EMAIL_URL": f"smtp://127.0.0.1:{os.environ.setdefault('SMTP_PORT', '8026')}",
         "DEFAULT_FROM_EMAIL": "Sundry <hello@sundry.test>",
         "MEDIA_ROOT": str(SERVER_DIRECTORY / "var" / database_name),
-        "CHAT_API_URL": f"{stand_in_url}/v1",
     }
     for name, value in defaults.items():
         os.environ.setdefault(name, value)
+
+    stand_in_addresses = {
+        "EMAIL_URL": f"smtp://127.0.0.1:{os.environ.setdefault('SMTP_PORT', '8026')}",
+        "CHAT_API_URL": f"{stand_in_url}/v1",
+    }
+    for name, address in stand_in_addresses.items():
+        # Tests must not reach a real provider that .env names.
+        if os.environ.get("FORCE_STAND_INS") or name not in os.environ:
+            os.environ[name] = address

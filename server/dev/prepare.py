@@ -39,6 +39,7 @@ def prepare_database(*, is_reset: bool) -> None:
     if is_reset:
         for key in redis_client.scan_iter(f"{settings.REDIS_KEY_PREFIX}:*"):
             redis_client.delete(key)
+    (settings.BASE_DIR / "var").mkdir(exist_ok=True)
     call_command("migrate", verbosity=0)
     call_command("reset_test_accounts")
 

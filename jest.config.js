@@ -1,0 +1,31 @@
+const SOURCE_PACKAGES = [
+  '(@?react-native[^/]*)',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@ronradtke',
+  '@reduxjs',
+  'immer',
+  'jsonc-parser',
+  'lodash-es',
+  'lucide-react-native',
+  'marked',
+  'nativewind',
+  'react-freeze',
+  'react-redux',
+  'standard-navigation',
+  'yaml',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testEnvironment: './dev/testing/jest-environment.js',
+  resolver: './dev/testing/jest-resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./dev/testing/jest-setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${SOURCE_PACKAGES.join('|')})/)`],
+  // The first test of a file includes Babel's work when the cache is empty.
+  testTimeout: 120_000,
+};
