@@ -1,0 +1,63 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  add: 'Hinzufügen',
+  all: 'Alle',
+  amount: 'Betrag',
+  amountInvalid: 'Gib einen Betrag wie {{example}} ein.',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clear: 'Leeren',
+  close: 'Schließen',
+  copied: 'Kopiert',
+  copy: 'Kopieren',
+  delete: 'Löschen',
+  deleted: 'Gelöscht',
+  discard: 'Verwerfen',
+  discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
+  discardTitle: 'Änderungen verwerfen?',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  exportCsv: 'Als CSV exportieren',
+  loading: 'Wird geladen',
+  more: 'Mehr',
+  nextMonth: 'Nächster Monat',
+  noEntries: 'Noch keine Einträge',
+  noMatches: 'Keine Treffer',
+  noMatchesHint: 'Versuche andere Wörter oder einen anderen Filter.',
+  previousMonth: 'Voriger Monat',
+  remove: 'Entfernen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  search: 'Suchen',
+  sendTo: 'Senden an',
+  settings: 'Einstellungen',
+  share: 'Teilen',
+  signIn: 'Anmelden',
+  somethingWentWrong: 'Etwas ist schiefgelaufen',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  tooLongToCopy: 'Zu lang für die Zwischenablage. Verwende Teilen.',
+  undo: 'Rückgängig',
+  yesterday: 'Gestern',
+  rateLimited_one: 'Zu viele Anfragen. Versuche es in einer Minute erneut.',
+  rateLimited_other:
+    'Zu viele Anfragen. Versuche es in {{count}} Minuten erneut.',
+  errors: {
+    unknown: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
+    offline: 'Du bist offline',
+    unreachable:
+      'Der Sundry-Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
+    timeout: 'Das hat zu lange gedauert. Bitte versuche es erneut.',
+    unauthorized: 'Deine Sitzung ist abgelaufen. Melde dich erneut an.',
+    not_configured:
+      'Diese Funktion ist auf deinem Sundry-Server nicht eingerichtet.',
+    provider_error:
+      'Der Dienst hinter diesem Tool antwortet nicht. Versuche es gleich noch einmal.',
+    plan_required: 'Dieses Tool ist in deinem Tarif nicht enthalten.',
+    mail_unavailable:
+      'Die E-Mail konnte nicht gesendet werden. Versuche es gleich noch einmal.',
+    file_not_utf8:
+      'Diese Datei ist kein UTF-8-Text. Speichere sie als UTF-8 und öffne sie erneut.',
+  },
+};

@@ -1,0 +1,9 @@
+/** Returns `m:ss`, or `h:mm:ss` from one hour. */
+export function formatClockDuration(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(Math.floor(totalSeconds) % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

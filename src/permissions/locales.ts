@@ -1,0 +1,30 @@
+import { defineTranslations } from '@/i18n/translations';
+
+const en = {
+  camera: {
+    title: 'Camera access is off',
+    message: 'Sundry needs the camera for this. Turn it on in Settings.',
+  },
+  notifications: {
+    title: 'Notifications are off',
+    message:
+      "Sundry can't remind you until you allow notifications in Settings.",
+  },
+  unavailable: "This isn't available on your device",
+};
+
+const de: typeof en = {
+  camera: {
+    title: 'Kein Zugriff auf die Kamera',
+    message:
+      'Sundry braucht dafür die Kamera. Erlaube den Zugriff in den Einstellungen.',
+  },
+  notifications: {
+    title: 'Mitteilungen sind aus',
+    message:
+      'Sundry kann dich erst erinnern, wenn du Mitteilungen in den Einstellungen erlaubst.',
+  },
+  unavailable: 'Das ist auf deinem Gerät nicht verfügbar',
+};
+
+export const { useTranslate } = defineTranslations('permissions', { en, de });

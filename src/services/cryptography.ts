@@ -1,0 +1,5 @@
+export interface Cryptography {
+  /** From a cryptographically secure source. */
+  generateRandomBytes(byteCount: number): Uint8Array;
+  generateUuid(): string;
+}
