@@ -1,0 +1,39 @@
+/** What a mini-app declares. A manifest is evaluated at start, so all else is behind a loader. */
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+import type { LocalizedText } from '@/i18n/instance';
+import type { PermissionName } from '@/services/permissions';
+import type { CATEGORY_COLORS } from '@/theme/tokens';
+import type {
+  AttachmentSource,
+  ExportSource,
+  ReminderSource,
+  ResultViewProps,
+  SearchSource,
+  TodaySource,
+} from './contributions';
+import type { SharedContentType } from './shared-content';
+
+export type Category = keyof typeof CATEGORY_COLORS;
+
+export interface MiniAppManifest {
+  id: string;
+  category: Category;
+  icon: LucideIcon;
+  name: LocalizedText;
+  /** Space-separated words, beyond the name, that find the mini-app. */
+  keywords: LocalizedText;
+  /** Disables network actions while offline, never the opening. */
+  requiresNetwork: boolean;
+  permissions: PermissionName[];
+  /** The content that "Send to" may hand in; the screen receives it through `useOnOpen`. */
+  accepts?: SharedContentType[];
+  loadScreen(): Promise<ComponentType>;
+  /** Shows a result saved in History. */
+  loadResultView?(): Promise<ComponentType<ResultViewProps<never>>>;
+  loadSearch?(): Promise<SearchSource>;
+  loadToday?(): Promise<TodaySource>;
+  loadReminders?(): Promise<ReminderSource>;
+  loadExport?(): Promise<ExportSource>;
+  loadAttachments?(): Promise<AttachmentSource>;
+}

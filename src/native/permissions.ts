@@ -1,0 +1,51 @@
+import { Platform } from 'react-native';
+import {
+  check,
+  checkNotifications,
+  openSettings,
+  type PermissionStatus as NativeStatus,
+  type Permission,
+  PERMISSIONS,
+  request,
+  requestNotifications,
+} from 'react-native-permissions';
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '@/services/permissions';
+
+const CHECKED_STATUSES: Record<NativeStatus, PermissionStatus> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'undetermined',
+  blocked: 'denied',
+  unavailable: 'unavailable',
+};
+const REQUESTED_STATUSES: Record<NativeStatus, PermissionStatus> = {
+  ...CHECKED_STATUSES,
+  denied: 'denied',
+};
+
+function getNativePermission(
+  name: Exclude<PermissionName, 'notifications'>,
+): Permission {
+  const { IOS, ANDROID } = PERMISSIONS;
+  return { camera: Platform.OS === 'ios' ? IOS.CAMERA : ANDROID.CAMERA }[name];
+}
+
+export const permissions: Permissions = {
+  checkPermission: async name =>
+    CHECKED_STATUSES[
+      name === 'notifications'
+        ? (await checkNotifications()).status
+        : await check(getNativePermission(name))
+    ],
+  requestPermission: async name =>
+    REQUESTED_STATUSES[
+      name === 'notifications'
+        ? (await requestNotifications(['alert', 'sound'])).status
+        : await request(getNativePermission(name))
+    ],
+  openSettings: () => openSettings('application'),
+};

@@ -1,0 +1,27 @@
+import React from 'react';
+import { Button } from '@/components/Button';
+import type { MiniAppManifest } from '@/features/catalog/manifest';
+import { useHasRecordsQuery } from '@/features/export/export-api';
+import { useExportAction } from '@/features/export/use-export-action';
+import { useTranslate } from '../locales';
+
+interface ExportOfferProps {
+  miniApp: MiniAppManifest;
+}
+
+/** The records of a locked mini-app can still be exported. */
+export function ExportOffer({
+  miniApp,
+}: ExportOfferProps): React.JSX.Element | null {
+  const t = useTranslate();
+  const { data: hasRecords } = useHasRecordsQuery(miniApp);
+  const { icon, onPress } = useExportAction(miniApp);
+  return hasRecords ? (
+    <Button
+      variant="secondary"
+      icon={icon}
+      label={t('exportData')}
+      onPress={onPress}
+    />
+  ) : null;
+}

@@ -1,0 +1,65 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import React from 'react';
+import { Pressable, View } from 'react-native';
+import type { Plan } from '@/api/types';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useMiniApps } from '@/features/catalog/catalog-context';
+import { useCatalogTranslate } from '@/features/catalog/locales';
+import { useEffectivePlanId } from '@/features/catalog/use-access';
+import { useTranslate } from '../locales';
+
+interface PlanCardProps {
+  plan: Plan;
+  isSelected: boolean;
+  isUnlocking: boolean;
+  onSelect(): void;
+}
+
+export function PlanCard({
+  plan,
+  isSelected,
+  isUnlocking,
+  onSelect,
+}: PlanCardProps): React.JSX.Element {
+  const t = useTranslate();
+  const tCatalog = useCatalogTranslate();
+  const miniApps = useMiniApps();
+  const isCurrent = useEffectivePlanId() === plan.id;
+  const toolCount = miniApps.filter(({ id }) =>
+    plan.miniAppIds.includes(id),
+  ).length;
+  const tools = t(toolCount === miniApps.length ? 'allTools' : 'tools', {
+    count: toolCount,
+  });
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      className={`flex-row items-center gap-3 rounded-card border-2 bg-card px-3.5 py-3 active:opacity-70 ${
+        isSelected ? 'border-link' : 'border-card'
+      }`}
+    >
+      <Icon
+        icon={isSelected ? CircleCheck : Circle}
+        size={22}
+        tone={isSelected ? 'link' : 'muted'}
+      />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Text weight="semibold">{tCatalog(`plans.${plan.id}`)}</Text>
+          {isCurrent && <Badge label={t('current')} />}
+          {isUnlocking && <Badge tone="link" label={t('includesTool')} />}
+        </View>
+        <Text variant="secondary" tone="muted">
+          {plan.monthlyAiCredits === null
+            ? t('unlimited', { count: plan.maxFamily })
+            : `${tools} · ${t('credits', { count: plan.monthlyAiCredits })}`}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
