@@ -1,0 +1,26 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  description: 'Sag, was du brauchst, und erhalte eine fertige E-Mail.',
+  recipient: 'An',
+  recipientPlaceholder: 'Vermieter, Kundin, Team …',
+  instructions: 'Was soll darin stehen?',
+  instructionsPlaceholder:
+    'Der Wasserhahn tropft. Bitte um Reparatur bis Freitag.',
+  instructionsRequired: 'Beschreibe kurz, worum es geht.',
+  instructionsTooLong:
+    'Verwende höchstens 4.000 Zeichen oder hänge den Text als Datei an.',
+  tone: 'Ton',
+  tones: {
+    friendly: 'Freundlich',
+    formal: 'Förmlich',
+    direct: 'Direkt',
+    apologetic: 'Entschuldigend',
+  },
+  length: 'Länge',
+  lengths: { short: 'Kurz', medium: 'Mittel', long: 'Lang' },
+  subject: 'Betreff',
+  openInMail: 'In Mail-App öffnen',
+  noMailApp:
+    'Es ist keine Mail-App eingerichtet. Kopiere stattdessen den Text.',
+};

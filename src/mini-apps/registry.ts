@@ -1,0 +1,9 @@
+/** Every mini-app, one line each. Home sorts them by name. */
+import type { MiniAppManifest } from '@/features/catalog/manifest';
+
+export const MINI_APPS: MiniAppManifest[] = [
+  require('./ai/contract-analyzer/manifest').manifest,
+  require('./ai/email-composer/manifest').manifest,
+  require('./developer/json-formatter/manifest').manifest,
+  require('./finance/expense-tracker/manifest').manifest,
+];

@@ -1,0 +1,69 @@
+import { useDeferredValue, useState } from 'react';
+import { useOnOpen } from '@/features/catalog/catalog-context';
+import { describeError } from '@/i18n/common';
+import { AppError, getErrorDetails } from '@/lib/errors';
+import { countUtf8Bytes, decodeUtf8 } from '@/lib/text';
+import { useServices } from '@/services/services-context';
+import { useTranslate } from './locales';
+
+export const MAX_INPUT_BYTES = 5 * 1024 * 1024;
+
+export interface TextToolInput {
+  text: string;
+  /** Lags behind `text` while the user types. Compute the output from this. */
+  deferredText: string;
+  /** Why the last paste or file was refused. The text is then unchanged. */
+  errorMessage?: string;
+  setText(text: string): void;
+  pasteText(): void;
+  openFile(): void;
+}
+
+export function useTextInput(): TextToolInput {
+  const t = useTranslate();
+  const { clipboard, filePicker, fileSystem } = useServices();
+  const [text, setAcceptedText] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const setText = (newText: string): void => {
+    const isTooLarge =
+      newText.length > MAX_INPUT_BYTES ||
+      countUtf8Bytes(newText) > MAX_INPUT_BYTES;
+    setErrorMessage(isTooLarge ? t('tooLarge') : undefined);
+    if (!isTooLarge) {
+      setAcceptedText(newText);
+    }
+  };
+
+  const showError = (error: unknown): void =>
+    setErrorMessage(
+      getErrorDetails(error).code === 'file_too_large'
+        ? t('tooLarge')
+        : describeError(error),
+    );
+
+  const readFile = async (): Promise<void> => {
+    const [file] = await filePicker.pickFiles({ maxBytes: MAX_INPUT_BYTES });
+    if (file) {
+      const fileText = decodeUtf8(await fileSystem.readBytes(file));
+      if (fileText === null) {
+        throw new AppError('file_not_utf8');
+      }
+      setText(fileText);
+    }
+  };
+
+  useOnOpen(({ content }) => content?.type === 'text' && setText(content.text));
+
+  return {
+    text,
+    deferredText: useDeferredValue(text),
+    errorMessage,
+    setText,
+    pasteText: () =>
+      clipboard
+        .readText()
+        .then(pastedText => pastedText && setText(pastedText), showError),
+    openFile: () => readFile().catch(showError),
+  };
+}
