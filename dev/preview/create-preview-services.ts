@@ -1,0 +1,86 @@
+import axios from 'axios';
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import type { Services } from '@/services/services';
+import { version } from '../../package.json';
+import { FakeClock } from '../stand-ins/fake-clock';
+import { FakeNetwork } from '../stand-ins/fake-network';
+import { FakeNotifications } from '../stand-ins/fake-notifications';
+import { FakePermissions } from '../stand-ins/fake-permissions';
+import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
+import { SqlJsDriver } from '../stand-ins/sql-js-driver';
+import { webCryptography } from '../stand-ins/web-cryptography';
+import {
+  browserFilePicker,
+  browserFileSystem,
+  browserSharing,
+} from './browser-files';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import type { PreviewParameters } from './parameters';
+
+export interface PreviewServices extends Services {
+  clock: FakeClock;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
+  permissions: FakePermissions;
+}
+
+function createNetwork(isOffline: boolean): FakeNetwork {
+  // A browser cannot set WebSocket headers. The preview's proxy turns the parameter into one.
+  const network = new FakeNetwork(
+    axios.getAdapter('xhr'),
+    (url, token, onMessage) => {
+      const socket = new WebSocket(`${url}?token=${token}`);
+      socket.onmessage = event => onMessage(event.data);
+      return () => socket.close();
+    },
+  );
+  network.setOnline(!isOffline && navigator.onLine);
+  window.ononline = window.onoffline = () =>
+    network.setOnline(navigator.onLine);
+  return network;
+}
+
+export function createPreviewServices(
+  parameters: PreviewParameters,
+): PreviewServices {
+  const isGerman = parameters.locale === 'de';
+  const clock = new FakeClock();
+  clock.setNow(parameters.now ?? new Date());
+  const permissions = new FakePermissions();
+  permissions.answer =
+    parameters.permissions === 'denied' ? 'denied' : 'granted';
+  return {
+    config: {
+      apiUrl: `${location.origin}/api`,
+      version,
+      termsUrl: `${location.origin}/terms`,
+      privacyUrl: `${location.origin}/privacy`,
+    },
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => navigator.clipboard.writeText(text),
+    },
+    clock,
+    crashReporter: { reportError: error => console.error(error) },
+    cryptography: webCryptography,
+    filePicker: browserFilePicker,
+    fileSystem: browserFileSystem,
+    haptics: { playFeedback: () => undefined },
+    keyValueStore: new FakeKeyValueStore(localStorage),
+    localization: {
+      getLocale: () => (isGerman ? 'de-DE' : 'en-US'),
+      getCurrency: () => (isGerman ? 'EUR' : 'USD'),
+    },
+    network: createNetwork(parameters.network === 'offline'),
+    notifications: new FakeNotifications(),
+    permissions,
+    secretStore: new FakeSecretStore(localStorage),
+    sharing: browserSharing,
+    sqlDriver: new SqlJsDriver(
+      initSqlJs({ locateFile: () => '/static/sql.wasm' }),
+      { read: () => get('database'), write: bytes => set('database', bytes) },
+    ),
+    views: { DateTimePicker: BrowserDateTimePicker },
+  };
+}

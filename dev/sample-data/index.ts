@@ -1,0 +1,34 @@
+import { openDatabase } from '@/db/open-database';
+import { FAVORITE_IDS } from '@/features/catalog/favorites';
+import { toCalendarDate } from '@/lib/dates';
+import type { Services } from '@/services/services';
+import { storePreference } from '../stand-ins/stored-state';
+import { seedExpenses } from './expenses';
+import type { SeedContext, Seeder } from './seeder';
+
+const SEEDERS: Seeder[] = [seedExpenses];
+
+export async function insertSampleData(
+  services: Services,
+  size: SeedContext['size'],
+): Promise<void> {
+  const now = services.clock.getNow();
+  const context = {
+    size,
+    now,
+    today: toCalendarDate(now),
+    currency: services.localization.getCurrency(),
+  };
+  await (
+    await openDatabase(services)
+  ).transaction(async database => {
+    for (const seed of SEEDERS) {
+      await seed({ ...context, database });
+    }
+  });
+  await storePreference(services, FAVORITE_IDS, [
+    'expense-tracker',
+    'email-composer',
+    'json-formatter',
+  ]);
+}

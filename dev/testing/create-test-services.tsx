@@ -1,0 +1,121 @@
+import React from 'react';
+import { TextInput } from 'react-native';
+import moment from 'moment';
+import initSqlJs from 'sql.js';
+import { openDatabase } from '@/db/open-database';
+import { toCalendarDate } from '@/lib/dates';
+import { AppError } from '@/lib/errors';
+import { FakeClock } from '../stand-ins/fake-clock';
+import { FakeNetwork } from '../stand-ins/fake-network';
+import { FakeNotifications } from '../stand-ins/fake-notifications';
+import { FakePermissions } from '../stand-ins/fake-permissions';
+import {
+  FakeKeyValueStore,
+  FakeSecretStore,
+  MemoryStorage,
+} from '../stand-ins/fake-storage';
+import { SqlJsDriver } from '../stand-ins/sql-js-driver';
+import { webCryptography } from '../stand-ins/web-cryptography';
+import { FakeServer } from './fake-server';
+
+export const TEST_NOW = '2027-03-15T12:00:00';
+
+const sqlJs = initSqlJs();
+
+/** Confirms as soon as `YYYY-MM-DD` or `HH:mm` is typed into the field labelled "Picker". */
+function TestDateTimePicker({ mode, onConfirm }) {
+  const format = mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm';
+  return (
+    <TextInput
+      aria-label="Picker"
+      onChangeText={text => onConfirm(moment(text, format).toDate())}
+    />
+  );
+}
+
+/** A file for `filePicker.nextFiles`. Files in tests carry their bytes. */
+export function createTestFile(name, content, mimeType = 'text/plain') {
+  const bytes = Buffer.from(content);
+  return {
+    uri: `memory://${name}`,
+    name,
+    mimeType,
+    sizeBytes: bytes.length,
+    bytes,
+  };
+}
+
+function createFilePicker() {
+  const picker = {
+    nextFiles: [],
+    async pickFiles({ maxBytes = Infinity } = {}) {
+      if (picker.nextFiles.some(file => file.sizeBytes > maxBytes)) {
+        throw new AppError('file_too_large');
+      }
+      return picker.nextFiles;
+    },
+    pickPhoto: async () => picker.nextFiles[0] ?? null,
+    takePhoto: async () => picker.nextFiles[0] ?? null,
+  };
+  return picker;
+}
+
+/** In-memory stand-ins with real SQLite. `server` and `storage` are for the test itself. */
+export function createTestServices() {
+  const server = new FakeServer();
+  const storage = new MemoryStorage();
+  const clock = new FakeClock();
+  clock.setNow(TEST_NOW);
+  const clipboard = {
+    text: '',
+    readText: async () => clipboard.text,
+    writeText: async text => void (clipboard.text = text),
+  };
+  return {
+    server,
+    storage,
+    config: {
+      apiUrl: 'https://api.sundry.test',
+      version: '1.0.0',
+      termsUrl: 'https://sundry.test/terms',
+      privacyUrl: 'https://sundry.test/privacy',
+    },
+    clipboard,
+    clock,
+    crashReporter: { reportError: jest.fn(error => console.error(error)) },
+    cryptography: webCryptography,
+    filePicker: createFilePicker(),
+    fileSystem: {
+      readBytes: async file => file.bytes,
+      writeTemporaryFile: async (name, mimeType, bytes) =>
+        createTestFile(name, bytes, mimeType),
+      createFormPart: async file => new Blob([file.bytes]),
+    },
+    haptics: { playFeedback: jest.fn() },
+    keyValueStore: new FakeKeyValueStore(storage),
+    localization: { getLocale: () => 'en-US', getCurrency: () => 'USD' },
+    network: new FakeNetwork(server.httpAdapter, server.openSocket),
+    notifications: new FakeNotifications(),
+    permissions: new FakePermissions(),
+    secretStore: new FakeSecretStore(storage),
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFiles: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+    },
+    sqlDriver: new SqlJsDriver(sqlJs),
+    views: { DateTimePicker: TestDateTimePicker },
+  };
+}
+
+/** A ContributionContext over a migrated, empty database. */
+export async function createTestContext(services = createTestServices()) {
+  const now = services.clock.getNow();
+  return {
+    services,
+    database: await openDatabase(services),
+    now,
+    today: toCalendarDate(now),
+    userId: null,
+  };
+}

@@ -1,0 +1,6 @@
+import { defineScene } from './define-scene';
+
+defineScene('plans-paywall', {
+  path: '/apps/contract-analyzer',
+  account: 'free',
+});
