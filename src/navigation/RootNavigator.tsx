@@ -26,6 +26,7 @@ import { useThemeScheme } from '@/theme/ThemeProvider';
 import { COLORS } from '@/theme/tokens';
 import { BackgroundWork } from './BackgroundWork';
 import { LINKING } from './linking';
+import { MiniAppBackgroundTasks } from './MiniAppBackgroundTasks';
 import { MiniAppRoute } from './MiniAppRoute';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -75,6 +76,7 @@ export function RootNavigator(): React.JSX.Element {
         <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
       </Stack.Navigator>
       {isReady && <BackgroundWork />}
+      {isReady && <MiniAppBackgroundTasks />}
     </NavigationContainer>
   );
 }

@@ -105,6 +105,21 @@ export type AttachmentSource = (
   context: ContributionContext,
 ) => Promise<LocalFile[]>;
 
+/** Records that belong to the account of `context.userId` instead of the device. */
+export interface AccountDataSource {
+  /** The RTK Query tags that `releaseRecords` invalidates. */
+  tags: string[];
+  /** `unsent` records have changes that the server lacks; sign-out warns of them. */
+  countRecords(
+    context: ContributionContext,
+  ): Promise<{ total: number; unsent: number }>;
+  /** After the account was deleted: hands its records to the guest, or erases them. */
+  releaseRecords(
+    context: ContributionContext,
+    action: 'keep' | 'erase',
+  ): Promise<void>;
+}
+
 export interface ResultViewProps<Result> {
   result: Result;
   attachmentName?: string;

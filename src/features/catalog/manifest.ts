@@ -5,6 +5,7 @@ import type { LocalizedText } from '@/i18n/instance';
 import type { PermissionName } from '@/services/permissions';
 import type { CATEGORY_COLORS } from '@/theme/tokens';
 import type {
+  AccountDataSource,
   AttachmentSource,
   ExportSource,
   ReminderSource,
@@ -36,4 +37,7 @@ export interface MiniAppManifest {
   loadReminders?(): Promise<ReminderSource>;
   loadExport?(): Promise<ExportSource>;
   loadAttachments?(): Promise<AttachmentSource>;
+  loadAccountData?(): Promise<AccountDataSource>;
+  /** A component that draws nothing and stays mounted while the app runs, such as a sync. */
+  loadBackgroundTask?(): Promise<ComponentType>;
 }

@@ -11,6 +11,8 @@ export const de: typeof en = {
   close: 'Schließen',
   copied: 'Kopiert',
   copy: 'Kopieren',
+  decrease: '{{label}} verringern',
+  increase: '{{label}} erhöhen',
   delete: 'Löschen',
   deleted: 'Gelöscht',
   discard: 'Verwerfen',

@@ -9,6 +9,8 @@ export const en = {
   close: 'Close',
   copied: 'Copied',
   copy: 'Copy',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
   delete: 'Delete',
   deleted: 'Deleted',
   discard: 'Discard',
