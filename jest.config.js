@@ -3,6 +3,7 @@ const SOURCE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@notifee',
   '@ronradtke',
   '@reduxjs',
   'immer',

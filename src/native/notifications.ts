@@ -64,7 +64,7 @@ async function replaceTriggers(
           data: target ? { target: JSON.stringify(target) } : {},
           android: {
             channelId: CHANNEL_ID,
-            smallIcon: 'ic_notification',
+            smallIcon: 'logo',
             visibility: AndroidVisibility.PRIVATE,
             pressAction: { id: 'default' },
           },

@@ -10,7 +10,7 @@ import type { SqlDriver } from '@/services/sql-driver';
 
 // Android has no Library directory; its documents directory is private to the app.
 const DATABASE_DIRECTORY = `${
-  LibraryDirectoryPath ?? DocumentDirectoryPath
+  LibraryDirectoryPath || DocumentDirectoryPath
 }/database`;
 const DATABASE_NAME = 'sundry.db';
 

@@ -57,14 +57,14 @@ export function AppProviders({
 
   const runStartup = useCallback(() => {
     setStartup({});
-    startApp(services).then(
+    startApp(services, miniApps).then(
       store => setStartup({ store }),
       error => {
         services.crashReporter.reportError(error);
         setStartup({ error });
       },
     );
-  }, [services]);
+  }, [services, miniApps]);
   useEffect(runStartup, [runStartup]);
 
   return (

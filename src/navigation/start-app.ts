@@ -2,6 +2,7 @@
 import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/open-database';
 import { LANGUAGE } from '@/features/appearance/preferences';
+import type { MiniAppManifest } from '@/features/catalog/manifest';
 import { restorePlans } from '@/features/catalog/plans-slice';
 import { expireSession } from '@/features/session/session-slice';
 import { restoreSession } from '@/features/session/session-thunks';
@@ -12,7 +13,10 @@ import type { Dependencies } from '@/store/dependencies';
 import { loadPreferences, selectPreference } from '@/store/preferences';
 import { type AppStore, createStore } from '@/store/store';
 
-export async function startApp(services: Services): Promise<AppStore> {
+export async function startApp(
+  services: Services,
+  miniApps: MiniAppManifest[],
+): Promise<AppStore> {
   const deviceLocale = services.localization.getLocale();
   await i18n.changeLanguage(resolveLocale(deviceLocale, 'system'));
 
@@ -28,6 +32,7 @@ export async function startApp(services: Services): Promise<AppStore> {
     services,
     database: await openDatabase(services),
     http,
+    miniApps,
     credentials,
   });
 

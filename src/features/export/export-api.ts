@@ -1,23 +1,30 @@
 import { formatCsv } from '@/lib/csv';
 import { encodeUtf8 } from '@/lib/text';
 import { baseApi } from '@/store/base-api';
+import { getMiniApp } from '../catalog/collect-contributions';
 import { createContributionContext } from '../catalog/contributions';
-import type { MiniAppManifest } from '../catalog/manifest';
 
 export const { useHasRecordsQuery, useExportRecordsMutation } =
   baseApi.injectEndpoints({
     endpoints: build => ({
-      hasRecords: build.query<boolean, MiniAppManifest>({
-        query: miniApp => async (dependencies, state) =>
-          (await miniApp.loadExport?.())?.hasRecords(
-            createContributionContext(dependencies, state),
-          ) ?? false,
-        serializeQueryArgs: ({ queryArgs }) => queryArgs.id,
+      hasRecords: build.query<boolean, string>({
+        query: miniAppId => async (dependencies, state) => {
+          const source = await getMiniApp(
+            dependencies,
+            miniAppId,
+          ).loadExport?.();
+          return (
+            source?.hasRecords(
+              createContributionContext(dependencies, state),
+            ) ?? false
+          );
+        },
         providesTags: ['AnyRecord'],
       }),
       /** Opens the share sheet with the mini-app's tables as CSV files, and its attachments. */
-      exportRecords: build.mutation<null, MiniAppManifest>({
-        query: miniApp => async (dependencies, state) => {
+      exportRecords: build.mutation<null, string>({
+        query: miniAppId => async (dependencies, state) => {
+          const miniApp = getMiniApp(dependencies, miniAppId);
           const context = createContributionContext(dependencies, state);
           const { fileSystem, sharing } = context.services;
           const tables =

@@ -12,6 +12,6 @@ export function useExportAction(miniApp: MiniAppManifest): SheetAction {
   return {
     label: t('exportCsv'),
     icon: Download,
-    onPress: () => exportRecords(miniApp).unwrap().catch(showError),
+    onPress: () => exportRecords(miniApp.id).unwrap().catch(showError),
   };
 }

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import type { Language } from '@/i18n/instance';
 import { useLanguage } from '@/i18n/translations';
 import type { ScheduledNotification } from '@/services/notifications';
 import { useServices } from '@/services/services-context';
 import { baseApi } from '@/store/base-api';
-import { useMiniApps } from '../catalog/catalog-context';
 import { collectContributions } from '../catalog/collect-contributions';
 import { createContributionContext } from '../catalog/contributions';
-import type { MiniAppManifest } from '../catalog/manifest';
 import { translate } from './locales';
 import {
   MAX_NOTIFICATION_COUNT,
@@ -16,25 +15,18 @@ import {
 
 const { usePlanRemindersQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
-    planReminders: build.query<
-      ScheduledNotification[],
-      { miniApps: MiniAppManifest[]; language: string }
-    >({
-      query:
-        ({ miniApps }) =>
-        async (dependencies, state) => {
-          const context = createContributionContext(dependencies, state);
-          const reminders = await collectContributions(
-            miniApps,
-            context.services,
-            async miniApp =>
-              (
-                await miniApp.loadReminders?.()
-              )?.(context, MAX_NOTIFICATION_COUNT + 1),
-          );
-          return planNotifications(reminders, context.now);
-        },
-      serializeQueryArgs: ({ queryArgs }) => queryArgs.language,
+    planReminders: build.query<ScheduledNotification[], Language>({
+      query: () => async (dependencies, state) => {
+        const context = createContributionContext(dependencies, state);
+        const reminders = await collectContributions(
+          dependencies,
+          async miniApp =>
+            (
+              await miniApp.loadReminders?.()
+            )?.(context, MAX_NOTIFICATION_COUNT + 1),
+        );
+        return planNotifications(reminders, context.now);
+      },
       providesTags: ['AnyRecord'],
     }),
   }),
@@ -43,25 +35,27 @@ const { usePlanRemindersQuery } = baseApi.injectEndpoints({
 /** Recomputes all notifications at launch, on foreground and after each write, whatever the plan. */
 export function useReminderScheduler(): void {
   const { notifications, crashReporter } = useServices();
-  const { data: planned, refetch } = usePlanRemindersQuery({
-    miniApps: useMiniApps(),
-    language: useLanguage(),
-  });
+  // RTK Query keeps the identity of equal data, so an unrelated write reschedules nothing.
+  const { data: planned, refetch } = usePlanRemindersQuery(useLanguage());
 
   useEffect(() => {
+    const scheduleNotifications = (
+      scheduled?: ScheduledNotification[],
+    ): void => {
+      if (scheduled) {
+        notifications
+          .replaceScheduled(scheduled, translate('channelName'))
+          .catch(crashReporter.reportError);
+      }
+    };
+    scheduleNotifications(planned);
+    // An unchanged plan is scheduled again too: iOS drops triggers that were created before the permission was granted.
     const subscription = AppState.addEventListener(
       'change',
-      state => state === 'active' && refetch(),
+      state =>
+        state === 'active' &&
+        refetch().then(({ data }) => scheduleNotifications(data)),
     );
     return () => subscription.remove();
-  }, [refetch]);
-
-  // RTK Query keeps the identity of equal data, so an unrelated write reschedules nothing.
-  useEffect(() => {
-    if (planned) {
-      notifications
-        .replaceScheduled(planned, translate('channelName'))
-        .catch(crashReporter.reportError);
-    }
-  }, [planned, notifications, crashReporter]);
+  }, [planned, refetch, notifications, crashReporter]);
 }

@@ -7,32 +7,22 @@ import {
   createContributionContext,
   type SearchResult,
 } from '../catalog/contributions';
-import type { MiniAppManifest } from '../catalog/manifest';
 
 export const MAX_RESULTS_PER_SOURCE = 10;
 
 export const { useSearchRecordsQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
-    searchRecords: build.query<
-      WithMiniAppId<SearchResult>[],
-      { miniApps: MiniAppManifest[]; query: string }
-    >({
-      query:
-        ({ miniApps, query }) =>
-        (dependencies, state) => {
-          const context = createContributionContext(dependencies, state);
-          return collectContributions(
-            miniApps,
-            context.services,
-            async miniApp =>
-              (await miniApp.loadSearch?.())?.(
-                context,
-                query,
-                MAX_RESULTS_PER_SOURCE,
-              ),
-          );
-        },
-      serializeQueryArgs: ({ queryArgs }) => queryArgs.query,
+    searchRecords: build.query<WithMiniAppId<SearchResult>[], string>({
+      query: query => (dependencies, state) => {
+        const context = createContributionContext(dependencies, state);
+        return collectContributions(dependencies, async miniApp =>
+          (await miniApp.loadSearch?.())?.(
+            context,
+            query,
+            MAX_RESULTS_PER_SOURCE,
+          ),
+        );
+      },
       providesTags: ['AnyRecord'],
       keepUnusedDataFor: 0,
     }),

@@ -9,7 +9,6 @@ import { Section } from '@/components/Section';
 import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { canOpenMiniApp } from '@/features/catalog/access';
-import { useMiniApps } from '@/features/catalog/catalog-context';
 import { selectPlans } from '@/features/catalog/plans-slice';
 import type { RootScreenProps } from '@/features/catalog/routes';
 import { useEffectivePlanId } from '@/features/catalog/use-access';
@@ -33,10 +32,9 @@ export function TodayScreen({
   const today = useToday();
   const plans = useAppSelector(selectPlans);
   const planId = useEffectivePlanId();
-  const miniApps = useMiniApps().filter(miniApp =>
-    canOpenMiniApp(plans, planId, miniApp.id),
+  const entries = useListTodayEntriesQuery(today).data?.filter(entry =>
+    canOpenMiniApp(plans, planId, entry.miniAppId),
   );
-  const { data: entries } = useListTodayEntriesQuery({ miniApps, today });
   const goals = entries?.filter(entry => entry.section === 'goals') ?? [];
 
   return (

@@ -33,10 +33,7 @@ export function SearchResults({
   const { formatDate } = useFormatters();
   const navigation = useRootNavigation();
   const tools = searchMiniApps(miniApps, query, language);
-  const { data: records = [], isLoading } = useSearchRecordsQuery({
-    miniApps,
-    query,
-  });
+  const { data: records = [], isLoading } = useSearchRecordsQuery(query);
   const historyEntries =
     useListHistoryInfiniteQuery({ query }).data?.pages[0].slice(
       0,

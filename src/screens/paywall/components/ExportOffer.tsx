@@ -14,7 +14,7 @@ export function ExportOffer({
   miniApp,
 }: ExportOfferProps): React.JSX.Element | null {
   const t = useTranslate();
-  const { data: hasRecords } = useHasRecordsQuery(miniApp);
+  const { data: hasRecords } = useHasRecordsQuery(miniApp.id);
   const { icon, onPress } = useExportAction(miniApp);
   return hasRecords ? (
     <Button

@@ -23,11 +23,10 @@ interface TodayEntryProps {
 }
 
 function TodayAction({ entry }: TodayEntryProps): React.JSX.Element | null {
-  const miniApp = useMiniApp(entry.miniAppId)!;
   const showError = useShowError();
   const [runTodayAction, { isLoading }] = useRunTodayActionMutation();
   const runAction = (): Promise<unknown> =>
-    runTodayAction({ miniApp, entry }).unwrap().catch(showError);
+    runTodayAction(entry).unwrap().catch(showError);
   if (entry.action?.type === 'checkbox') {
     return (
       <CheckButton
