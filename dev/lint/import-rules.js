@@ -89,6 +89,7 @@ exports.nativeLibraries = [
   '@react-native-clipboard/*',
   '@react-native-community/*',
   '@react-native-documents/*',
+  '@react-native-voice/*',
   '@sentry/*',
   'react-native-*',
   '!react-native-gesture-handler',

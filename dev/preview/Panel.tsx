@@ -73,6 +73,20 @@ export function Panel({ services, parameters }: PanelProps): React.JSX.Element {
           onChange={event => services.network.setOnline(!event.target.checked)}
         />
       </label>
+      <input
+        placeholder="Show the camera a code, then Enter"
+        onKeyDown={event =>
+          event.key === 'Enter' &&
+          services.camera.showCode(event.currentTarget.value)
+        }
+      />
+      <input
+        placeholder="Dictate a sentence, then Enter"
+        onKeyDown={event =>
+          event.key === 'Enter' &&
+          services.speechRecognizer.dictateText(event.currentTarget.value)
+        }
+      />
       <h2>Inbox</h2>
       {messages.length === 0 && <p>Sign-in codes appear here.</p>}
       {messages.slice(0, 5).map((message, index) => (

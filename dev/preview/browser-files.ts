@@ -1,3 +1,4 @@
+import { del, get, set } from 'idb-keyval';
 import { AppError } from '@/lib/errors';
 import type { FilePicker, FileSystem, LocalFile } from '@/services/files';
 import type { Sharing } from '@/services/sharing';
@@ -9,6 +10,10 @@ function toLocalFile(file: File): LocalFile {
     mimeType: file.type || 'application/octet-stream',
     sizeBytes: file.size,
   };
+}
+
+async function loadBlob(file: LocalFile): Promise<Blob> {
+  return (await fetch(file.uri)).blob();
 }
 
 function openFileChooser(
@@ -48,12 +53,35 @@ export const browserFilePicker: FilePicker = {
 };
 
 export const browserFileSystem: FileSystem = {
-  readBytes: async file =>
-    new Uint8Array(await (await fetch(file.uri)).arrayBuffer()),
+  async readBytes(file, range) {
+    const blob = await loadBlob(file);
+    return new Uint8Array(
+      await (range
+        ? blob.slice(range.offset, range.offset + range.length)
+        : blob
+      ).arrayBuffer(),
+    );
+  },
   writeTemporaryFile: async (name, type, bytes) =>
     toLocalFile(new File([bytes as BlobPart], name, { type })),
-  createFormPart: async file =>
-    new File([await (await fetch(file.uri)).blob()], file.name),
+  async createFileWriter(name, type) {
+    const parts: Blob[] = [];
+    return {
+      write: async bytes => void parts.push(new Blob([bytes as BlobPart])),
+      close: async () => toLocalFile(new File(parts, name, { type })),
+    };
+  },
+  deleteTemporaryFile: async file => URL.revokeObjectURL(file.uri),
+  storeFile: async (file, path) => set(`file:${path}`, await loadBlob(file)),
+  async openStoredFile(path, name, type) {
+    const blob = await get<Blob>(`file:${path}`);
+    if (!blob) {
+      throw new Error(`No file is stored at ${path}.`);
+    }
+    return toLocalFile(new File([blob], name, { type }));
+  },
+  deleteStoredFile: path => del(`file:${path}`),
+  createFormPart: async file => new File([await loadBlob(file)], file.name),
 };
 
 /** Shares by downloading. */

@@ -3,6 +3,8 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import type { Services } from '@/services/services';
 import { version } from '../../package.json';
+import { FakeCamera } from '../stand-ins/fake-camera';
+import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -15,6 +17,11 @@ import {
   browserFileSystem,
   browserSharing,
 } from './browser-files';
+import {
+  browserClipPlayer,
+  browserCodeReader,
+  browserSpeechSynthesizer,
+} from './browser-media';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
@@ -23,6 +30,8 @@ export interface PreviewServices extends Services {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  camera: FakeCamera;
+  speechRecognizer: FakeSpeechRecognizer;
 }
 
 function createNetwork(isOffline: boolean): FakeNetwork {
@@ -45,6 +54,7 @@ export function createPreviewServices(
   parameters: PreviewParameters,
 ): PreviewServices {
   const isGerman = parameters.locale === 'de';
+  const camera = new FakeCamera();
   const clock = new FakeClock();
   clock.setNow(parameters.now ?? new Date());
   const permissions = new FakePermissions();
@@ -81,6 +91,14 @@ export function createPreviewServices(
       initSqlJs({ locateFile: () => '/static/sql.wasm' }),
       { read: () => get('database'), write: bytes => set('database', bytes) },
     ),
-    views: { DateTimePicker: BrowserDateTimePicker },
+    camera,
+    clipPlayer: browserClipPlayer,
+    codeReader: browserCodeReader,
+    speechRecognizer: new FakeSpeechRecognizer(),
+    speechSynthesizer: browserSpeechSynthesizer,
+    views: {
+      CodeCamera: camera.CodeCamera,
+      DateTimePicker: BrowserDateTimePicker,
+    },
   };
 }

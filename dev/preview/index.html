@@ -65,6 +65,7 @@
           font-weight: 700;
         }
         #panel label,
+        #panel > input,
         #panel p,
         #panel button {
           padding: 10px 14px;

@@ -14,6 +14,10 @@ const STATIC_FILES: Record<string, [contentType: string, path: string]> = {
     'application/wasm',
     'node_modules/sql.js/dist/sql-wasm-browser.wasm',
   ],
+  '/static/zxing.wasm': [
+    'application/wasm',
+    'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm',
+  ],
   '/static/inter.woff2': [
     'font/woff2',
     'node_modules/@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',

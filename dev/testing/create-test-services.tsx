@@ -5,6 +5,11 @@ import initSqlJs from 'sql.js';
 import { openDatabase } from '@/db/open-database';
 import { toCalendarDate } from '@/lib/dates';
 import { AppError } from '@/lib/errors';
+import { FakeCamera } from '../stand-ins/fake-camera';
+import {
+  FakeSpeechRecognizer,
+  FakeSpeechSynthesizer,
+} from '../stand-ins/fake-speech';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -60,9 +65,38 @@ function createFilePicker() {
   return picker;
 }
 
+/** `storedFiles` maps each path to its bytes. */
+function createFileSystem() {
+  const storedFiles = new Map();
+  return {
+    storedFiles,
+    readBytes: async (file, range) =>
+      range
+        ? file.bytes.subarray(range.offset, range.offset + range.length)
+        : file.bytes,
+    writeTemporaryFile: async (name, mimeType, bytes) =>
+      createTestFile(name, bytes, mimeType),
+    async createFileWriter(name, mimeType) {
+      const chunks = [];
+      return {
+        write: async bytes => void chunks.push(Buffer.from(bytes)),
+        close: async () =>
+          createTestFile(name, Buffer.concat(chunks), mimeType),
+      };
+    },
+    deleteTemporaryFile: jest.fn(async () => {}),
+    storeFile: async (file, path) => void storedFiles.set(path, file.bytes),
+    openStoredFile: async (path, name, mimeType) =>
+      createTestFile(name, storedFiles.get(path), mimeType),
+    deleteStoredFile: async path => void storedFiles.delete(path),
+    createFormPart: async file => new Blob([file.bytes]),
+  };
+}
+
 /** In-memory stand-ins with real SQLite. `server` and `storage` are for the test itself. */
 export function createTestServices() {
   const server = new FakeServer();
+  const camera = new FakeCamera();
   const storage = new MemoryStorage();
   const clock = new FakeClock();
   clock.setNow(TEST_NOW);
@@ -85,12 +119,17 @@ export function createTestServices() {
     crashReporter: { reportError: jest.fn(error => console.error(error)) },
     cryptography: webCryptography,
     filePicker: createFilePicker(),
-    fileSystem: {
-      readBytes: async file => file.bytes,
-      writeTemporaryFile: async (name, mimeType, bytes) =>
-        createTestFile(name, bytes, mimeType),
-      createFormPart: async file => new Blob([file.bytes]),
+    fileSystem: createFileSystem(),
+    camera,
+    clipPlayer: {
+      play: jest.fn(async () => {}),
+      pause: jest.fn(async () => {}),
+      resume: jest.fn(async () => {}),
+      stop: jest.fn(async () => {}),
     },
+    codeReader: { readCodes: jest.fn(async () => []) },
+    speechRecognizer: new FakeSpeechRecognizer(),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
     haptics: { playFeedback: jest.fn() },
     keyValueStore: new FakeKeyValueStore(storage),
     localization: { getLocale: () => 'en-US', getCurrency: () => 'USD' },
@@ -104,7 +143,10 @@ export function createTestServices() {
       openUrl: jest.fn(async () => {}),
     },
     sqlDriver: new SqlJsDriver(sqlJs),
-    views: { DateTimePicker: TestDateTimePicker },
+    views: {
+      CodeCamera: camera.CodeCamera,
+      DateTimePicker: TestDateTimePicker,
+    },
   };
 }
 

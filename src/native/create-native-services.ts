@@ -7,6 +7,8 @@ import { getCurrencies, getLocales } from 'react-native-localize';
 import type { AppConfig } from '@/services/app-config';
 import type { Services } from '@/services/services';
 import { readAppConfig } from './app-config';
+import { clipPlayer } from './clip-player';
+import { codeReader } from './code-reader';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { filePicker } from './file-picker';
@@ -16,6 +18,8 @@ import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { secretStore } from './secret-store';
 import { sharing } from './sharing';
+import { speechRecognizer } from './speech-recognizer';
+import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
 
 const HAPTIC_TYPES = {
@@ -36,6 +40,19 @@ export function createNativeServices(
       writeText: async text => Clipboard.setString(text),
     },
     clock: { getNow: () => new Date() },
+    // Getters, so that these native libraries load at first use instead of at start.
+    get clipPlayer() {
+      return clipPlayer;
+    },
+    get codeReader() {
+      return codeReader;
+    },
+    get speechRecognizer() {
+      return speechRecognizer;
+    },
+    get speechSynthesizer() {
+      return speechSynthesizer;
+    },
     crashReporter,
     cryptography,
     filePicker,
@@ -52,6 +69,9 @@ export function createNativeServices(
     secretStore,
     sharing,
     sqlDriver,
-    views: { DateTimePicker: lazy(() => import('./DateTimePicker')) },
+    views: {
+      CodeCamera: lazy(() => import('./CodeCamera')),
+      DateTimePicker: lazy(() => import('./DateTimePicker')),
+    },
   };
 }

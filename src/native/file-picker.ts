@@ -1,4 +1,4 @@
-import { moveFile, stat } from '@dr.pogodin/react-native-fs';
+import { moveFile } from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -16,7 +16,7 @@ import {
 } from 'react-native-image-picker';
 import { AppError } from '@/lib/errors';
 import type { FilePicker, LocalFile } from '@/services/files';
-import { createTemporaryPath, toPath, toUri } from './file-system';
+import { createTemporaryPath, describeFile, toPath } from './file-system';
 
 // `compatible` turns HEIC into JPEG. The size keeps a photo under the upload limit.
 const PHOTO_OPTIONS = {
@@ -42,12 +42,7 @@ async function moveToTemporaryFile(
 ): Promise<LocalFile> {
   const path = await createTemporaryPath(name);
   await moveFile(toPath(uri), path);
-  return {
-    uri: toUri(path),
-    name,
-    mimeType,
-    sizeBytes: (await stat(path)).size,
-  };
+  return describeFile(path, name, mimeType);
 }
 
 async function copyDocument({

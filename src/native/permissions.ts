@@ -31,7 +31,20 @@ function getNativePermission(
   name: Exclude<PermissionName, 'notifications'>,
 ): Permission {
   const { IOS, ANDROID } = PERMISSIONS;
-  return { camera: Platform.OS === 'ios' ? IOS.CAMERA : ANDROID.CAMERA }[name];
+  // Android's recognizer needs no permission beyond the microphone.
+  const permissionByName =
+    Platform.OS === 'ios'
+      ? {
+          camera: IOS.CAMERA,
+          microphone: IOS.MICROPHONE,
+          speech: IOS.SPEECH_RECOGNITION,
+        }
+      : {
+          camera: ANDROID.CAMERA,
+          microphone: ANDROID.RECORD_AUDIO,
+          speech: ANDROID.RECORD_AUDIO,
+        };
+  return permissionByName[name];
 }
 
 export const permissions: Permissions = {

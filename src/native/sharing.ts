@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import type { Sharing } from '@/services/sharing';
+import { getShareableUri } from './file-system';
 
 export const sharing: Sharing = {
   async shareText(text) {
@@ -11,7 +12,7 @@ export const sharing: Sharing = {
       file => file.mimeType === files[0].mimeType,
     );
     await Share.open({
-      urls: files.map(file => file.uri),
+      urls: await Promise.all(files.map(getShareableUri)),
       type: isSingleType ? files[0].mimeType : '*/*',
       failOnCancel: false,
     });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import React from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -12,6 +13,8 @@ import { useTranslate } from './locales';
 
 const ICONS: Record<PermissionName, LucideIcon> = {
   camera: CameraOff,
+  microphone: MicOff,
+  speech: MicOff,
   notifications: BellOff,
 };
 

@@ -10,6 +10,15 @@ const en = {
     message:
       "Sundry can't remind you until you allow notifications in Settings.",
   },
+  microphone: {
+    title: 'Microphone access is off',
+    message: 'Sundry needs the microphone for this. Turn it on in Settings.',
+  },
+  speech: {
+    title: 'Speech recognition is off',
+    message:
+      'Sundry needs speech recognition to turn your voice into text. Turn it on in Settings.',
+  },
   unavailable: "This isn't available on your device",
 };
 
@@ -23,6 +32,16 @@ const de: typeof en = {
     title: 'Mitteilungen sind aus',
     message:
       'Sundry kann dich erst erinnern, wenn du Mitteilungen in den Einstellungen erlaubst.',
+  },
+  microphone: {
+    title: 'Kein Zugriff auf das Mikrofon',
+    message:
+      'Sundry braucht dafür das Mikrofon. Erlaube den Zugriff in den Einstellungen.',
+  },
+  speech: {
+    title: 'Spracherkennung ist aus',
+    message:
+      'Sundry braucht die Spracherkennung, um Gesprochenes aufzuschreiben. Erlaube sie in den Einstellungen.',
   },
   unavailable: 'Das ist auf deinem Gerät nicht verfügbar',
 };

@@ -1,4 +1,8 @@
-export type PermissionName = 'camera' | 'notifications';
+export type PermissionName =
+  | 'camera'
+  | 'microphone'
+  | 'notifications'
+  | 'speech';
 
 /** `undetermined` can still be requested; `denied` can be changed only in the system settings. */
 export type PermissionStatus =

@@ -1,7 +1,9 @@
 /** Everything that the app needs from a device. Each entry point hands in its own set. */
 import type { AppConfig } from './app-config';
 import type { Clipboard } from './clipboard';
+import type { ClipPlayer } from './clip-player';
 import type { Clock } from './clock';
+import type { CodeReader } from './code-reader';
 import type { CrashReporter } from './crash-reporter';
 import type { Cryptography } from './cryptography';
 import type { FilePicker, FileSystem } from './files';
@@ -11,6 +13,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { Sharing } from './sharing';
+import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { NativeViews } from './views';
@@ -18,7 +21,9 @@ import type { NativeViews } from './views';
 export interface Services {
   config: AppConfig;
   clipboard: Clipboard;
+  clipPlayer: ClipPlayer;
   clock: Clock;
+  codeReader: CodeReader;
   crashReporter: CrashReporter;
   cryptography: Cryptography;
   filePicker: FilePicker;
@@ -31,6 +36,8 @@ export interface Services {
   permissions: Permissions;
   secretStore: SecretStore;
   sharing: Sharing;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
   views: NativeViews;
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ScannedCode } from './code-reader';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -8,8 +9,17 @@ export interface DateTimePickerProps {
   onCancel(): void;
 }
 
+export interface CodeCameraProps {
+  isActive: boolean;
+  isTorchOn: boolean;
+  onScan(code: ScannedCode): void;
+  onError(error: unknown): void;
+}
+
 /** Native views, each wrapped in `lazy()`. */
 export interface NativeViews {
+  /** Fills its parent. Needs the camera permission. */
+  CodeCamera: ComponentType<CodeCameraProps>;
   /** A dialog that is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
