@@ -44,6 +44,10 @@ def encode_jpeg(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
+def encode_stored_image(file: StoredFile) -> bytes:
+    return encode_jpeg(Image.open(BytesIO(file.read_bytes())))
+
+
 def transcribe_image(jpeg_image: bytes, deadline: Deadline) -> str:
     request = ChatRequest(TRANSCRIPTION_PROMPT, "Transcribe this image.", [jpeg_image])
     text = complete_chat(request, deadline=deadline)
@@ -123,7 +127,7 @@ def extract_document(file: StoredFile, deadline: Deadline) -> Document:
     if file.content_type == "application/pdf":
         document = extract_pdf(content, deadline)
     elif file.content_type.startswith("image/"):
-        document = Document(transcribe_image(encode_jpeg(Image.open(BytesIO(content))), deadline))
+        document = Document(transcribe_image(encode_stored_image(file), deadline))
     elif content.startswith(b"PK\x03\x04"):
         document = extract_docx(content)
     elif file.content_type == "application/octet-stream":

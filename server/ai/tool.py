@@ -51,6 +51,18 @@ class ToolContext:
     def read_document(self) -> Document | None:
         return extract_document(self.file, self.deadline) if self.file else None
 
+    def read_text_or_document(self) -> Document:
+        return self.read_document() or Document(self.input["text"])
+
+    def read_input_with_document(self) -> dict[str, Any]:
+        document = self.read_document()
+        return self.input | ({"document": document.text} if document else {})
+
+    def require_file(self, *content_type_prefixes: str) -> StoredFile:
+        if self.file is None or not self.file.content_type.startswith(content_type_prefixes):
+            raise JobError(JobErrorCode.FILE_UNSUPPORTED)
+        return self.file
+
     def stream_text(self, prompt: str, data: Mapping[str, Any]) -> str:
         """Return the model's text, showing it to the user as it arrives."""
         request = ChatRequest(self._add_rules(prompt), json.dumps(data, ensure_ascii=False))

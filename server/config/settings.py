@@ -162,6 +162,9 @@ HOURLY_JOBS_PER_USER = env.int("HOURLY_JOBS_PER_USER", default=120)
 
 # Providers. None has a default address.
 CHAT_PROVIDER = ProviderSettings.read_environment(env, "CHAT")
+IMAGE_PROVIDER = ProviderSettings.read_environment(env, "IMAGE")
+BACKGROUND_PROVIDER = ProviderSettings.read_environment(env, "BACKGROUND")
+TRANSCRIPTION_PROVIDER = ProviderSettings.read_environment(env, "TRANSCRIPTION")
 CHAT_MAX_INPUT_CHARACTERS = env.int("CHAT_MAX_INPUT_CHARACTERS", default=60_000)
 CHAT_MAX_OUTPUT_TOKENS = env.int("CHAT_MAX_OUTPUT_TOKENS", default=4096)
 AI_JOB_TIMEOUT = timedelta(seconds=60)

@@ -5,6 +5,7 @@ urlpatterns = [
     path("", include("core.urls")),
     path("", include("accounts.urls")),
     path("", include("plans.urls")),
+    path("", include("documents.urls")),
     path("", include("files.urls")),
     path("", include("ai.urls")),
     path("admin/", admin.site.urls),

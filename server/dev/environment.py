@@ -35,6 +35,9 @@ def load_environment(*, database_suffix: str = "") -> None:
     stand_in_addresses = {
         "EMAIL_URL": f"smtp://127.0.0.1:{os.environ.setdefault('SMTP_PORT', '8026')}",
         "CHAT_API_URL": f"{stand_in_url}/v1",
+        "IMAGE_API_URL": f"{stand_in_url}/v1",
+        "TRANSCRIPTION_API_URL": f"{stand_in_url}/v1",
+        "BACKGROUND_API_URL": stand_in_url,
     }
     for name, address in stand_in_addresses.items():
         # Tests must not reach a real provider that .env names.

@@ -14,6 +14,8 @@ from dev.stand_ins.routing import Reply, StandInRequest, build_json_reply, regis
 
 Sample = Callable[[dict[str, Any]], Any]
 
+SAMPLE_NOTICE = "Sample output from the development stand-in."
+
 # Keyed by a phrase of the tool's system prompt. The modules in samples/ fill it.
 SAMPLES: dict[str, Sample] = {}
 

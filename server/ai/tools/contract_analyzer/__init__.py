@@ -1,12 +1,11 @@
 import re
 import unicodedata
-from typing import Any, Literal
+from typing import Literal
 
 from pydantic import Field
-from rest_framework import serializers
 
-from ai.documents import Document
 from ai.errors import JobError, JobErrorCode
+from ai.inputs import TextOrFileSerializer, build_optional_text
 from ai.tool import ResultModel, Tool, ToolContext, ToolOutput, read_prompt
 
 PROMPT = read_prompt(__file__)
@@ -15,15 +14,9 @@ RISK_ORDER = ["high", "medium", "low"]
 LAYOUT_CHARACTER_PATTERN = re.compile(r"[\s\x02\u00ad\ufffe\u2010-\u2015\u2018-\u201f«»\"'-]")
 
 
-class ContractAnalyzerInputSerializer(serializers.Serializer):
-    text = serializers.CharField(max_length=200_000, allow_blank=True, default="")
-    role = serializers.CharField(max_length=100, allow_blank=True, default="")
-    concerns = serializers.CharField(max_length=1000, allow_blank=True, default="")
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if bool(attrs["text"]) == self.context["has_file"]:
-            raise serializers.ValidationError({"text": "Send exactly one of text and fileKey."})
-        return attrs
+class ContractAnalyzerInputSerializer(TextOrFileSerializer):
+    role = build_optional_text(100)
+    concerns = build_optional_text(1000)
 
 
 class ContractClause(ResultModel):
@@ -57,7 +50,7 @@ def select_verified_clauses(clauses: list[ContractClause], text: str) -> list[Co
 
 
 def analyze_contract(context: ToolContext) -> ToolOutput:
-    document = context.read_document() or Document(context.input["text"])
+    document = context.read_text_or_document()
     data = {
         "role": context.input["role"],
         "concerns": context.input["concerns"],

@@ -35,8 +35,7 @@ def parse_email(text: str) -> EmailComposerResult:
 
 
 def compose_email(context: ToolContext) -> ToolOutput:
-    document = context.read_document()
-    data = context.input | ({"document": document.text} if document else {})
+    data = context.read_input_with_document()
     unlabelled_context = replace(
         context, publish_text=lambda text: context.publish_text(SUBJECT_LABEL_PATTERN.sub("", text))
     )
