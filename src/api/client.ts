@@ -5,6 +5,7 @@ import axios, {
 } from 'axios';
 import { getLanguage } from '@/i18n/instance';
 import { AppError } from '@/lib/errors';
+import { decodeUtf8 } from '@/lib/text';
 import type { Schemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 60_000;
@@ -15,6 +16,19 @@ interface ApiClientOptions {
   getToken(): string | null;
   isOnline(): boolean;
   onUnauthorized(): void;
+}
+
+type ErrorBody = Partial<Schemas['ApiError']> | undefined;
+
+/** A download's error body arrives as bytes. */
+function readErrorBody(body: unknown): ErrorBody {
+  try {
+    return body instanceof ArrayBuffer
+      ? JSON.parse(decodeUtf8(new Uint8Array(body)) ?? '')
+      : (body as ErrorBody);
+  } catch {
+    return undefined;
+  }
 }
 
 function convertError(
@@ -28,7 +42,8 @@ function convertError(
       !isOnline ? 'offline' : isTimeout ? 'timeout' : 'unreachable',
     );
   }
-  const { status, data } = error.response;
+  const { status } = error.response;
+  const data = readErrorBody(error.response.data);
   // A reverse proxy answers 413 and 5xx without the API's error body.
   const fallbackCode = status === 413 ? 'file_too_large' : 'unreachable';
   return new AppError(

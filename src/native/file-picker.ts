@@ -29,6 +29,9 @@ const PHOTO_OPTIONS = {
 
 /** iOS filters by uniform type identifier instead of MIME type. */
 function toPickerType(mimeType: string): string {
+  if (mimeType === 'audio/*') {
+    return types.audio;
+  }
   return Platform.OS === 'ios'
     ? isKnownType({ kind: 'mimeType', value: mimeType }).UTType ??
         types.allFiles

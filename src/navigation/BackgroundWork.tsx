@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refreshPlans } from '@/features/catalog/plans-slice';
 import { useRootNavigation } from '@/features/catalog/routes';
+import { purgeDeletedEntries } from '@/features/history/repository';
 import { useReminderScheduler } from '@/features/reminders/use-reminder-scheduler';
 import { refreshUser } from '@/features/session/session-thunks';
 import { useServices } from '@/services/services-context';
@@ -16,6 +17,14 @@ export function BackgroundWork(): null {
   const isOnline = useIsOnline();
 
   useReminderScheduler();
+
+  useEffect(() => {
+    dispatch((_dispatch, _getState, dependencies) =>
+      purgeDeletedEntries(dependencies).catch(
+        dependencies.services.crashReporter.reportError,
+      ),
+    );
+  }, [dispatch]);
 
   useEffect(
     () => network.subscribeToConnectivity(value => dispatch(setOnline(value))),

@@ -1,6 +1,6 @@
 import React from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useLoadedComponent } from '@/components/use-loaded-component';
+import { useLoaded } from '@/components/use-loaded';
 import { useMiniApps } from '@/features/catalog/catalog-context';
 import type { MiniAppManifest } from '@/features/catalog/manifest';
 import { useServices } from '@/services/services-context';
@@ -10,7 +10,7 @@ interface BackgroundTaskProps {
 }
 
 function BackgroundTask({ miniApp }: BackgroundTaskProps): React.ReactNode {
-  const Task = useLoadedComponent(miniApp.loadBackgroundTask);
+  const Task = useLoaded(miniApp.loadBackgroundTask);
   return Task && <Task />;
 }
 

@@ -6,7 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { useLoadedComponent } from '@/components/use-loaded-component';
+import { useLoaded } from '@/components/use-loaded';
 import {
   getMiniAppColor,
   OpenMiniAppContext,
@@ -31,7 +31,7 @@ function LoadedMiniApp({
   manifest,
   recordId,
 }: MiniAppProps): React.JSX.Element {
-  const MiniApp = useLoadedComponent(manifest.loadScreen);
+  const MiniApp = useLoaded(manifest.loadScreen);
   const openMiniApp = useMemo(
     () => ({ manifest, recordId }),
     [manifest, recordId],

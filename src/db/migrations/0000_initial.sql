@@ -5,6 +5,8 @@ CREATE TABLE `history_entries` (
 	`text` text NOT NULL,
 	`result` text NOT NULL,
 	`attachment_name` text,
+	`stored_file` text,
+	`is_deleted` integer DEFAULT false NOT NULL,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL
 );
@@ -40,4 +42,12 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE INDEX `expenses_order` ON `expenses` (`date`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `expenses_totals` ON `expenses` (`date`,`category`,`amount_minor`);
+CREATE INDEX `expenses_totals` ON `expenses` (`date`,`category`,`amount_minor`);--> statement-breakpoint
+CREATE TABLE `career_profiles` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`contact` text NOT NULL,
+	`experience` text NOT NULL,
+	`education` text NOT NULL,
+	`skills` text NOT NULL
+);

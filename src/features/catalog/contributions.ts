@@ -1,11 +1,12 @@
 /** What a mini-app offers the shell. All text is already in the user's language. */
+import type { ReactNode } from 'react';
 import type { Database } from '@/db/database';
 import { type CalendarDate, toCalendarDate } from '@/lib/dates';
 import type { LocalFile } from '@/services/files';
-import type { Dependencies } from '@/store/dependencies';
 import type { Services } from '@/services/services';
-import { selectSession } from '../session/session-slice';
+import type { Dependencies } from '@/store/dependencies';
 import type { RootState } from '@/store/root-reducer';
+import { selectSession } from '../session/session-slice';
 
 export interface ContributionContext {
   database: Database;
@@ -122,5 +123,20 @@ export interface AccountDataSource {
 
 export interface ResultViewProps<Result> {
   result: Result;
+  /** The file that the tool produced. */
+  file?: LocalFile;
+  /** What the user attached. History keeps only its name. */
+  attachment?: LocalFile;
   attachmentName?: string;
+  /** For a result that the user can edit or tick off. */
+  onChange(result: Result): void;
+}
+
+/** How an AI tool's result appears, on its own screen and in History. */
+export interface ResultPresenter<Result> {
+  View(props: ResultViewProps<Result>): ReactNode;
+  /** `title` is for History; `text` is for Copy, Share and Send to. */
+  summarize(result: Result): { title: string; text: string };
+  /** For a result that is used over days, and offline. */
+  isSavedAutomatically?: boolean;
 }

@@ -9,7 +9,7 @@ import type {
   AttachmentSource,
   ExportSource,
   ReminderSource,
-  ResultViewProps,
+  ResultPresenter,
   SearchSource,
   TodaySource,
 } from './contributions';
@@ -31,7 +31,7 @@ export interface MiniAppManifest {
   accepts?: SharedContentType[];
   loadScreen(): Promise<ComponentType>;
   /** Shows a result saved in History. */
-  loadResultView?(): Promise<ComponentType<ResultViewProps<never>>>;
+  loadResultPresenter?(): Promise<ResultPresenter<unknown>>;
   loadSearch?(): Promise<SearchSource>;
   loadToday?(): Promise<TodaySource>;
   loadReminders?(): Promise<ReminderSource>;

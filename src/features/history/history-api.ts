@@ -1,9 +1,13 @@
-import { and, desc, eq } from 'drizzle-orm';
-import { OFFSET_PAGING, PAGE_SIZE } from '@/db/paging';
-import { matchSearchText } from '@/db/search-index';
-import { foldText } from '@/lib/text';
+import { OFFSET_PAGING } from '@/db/paging';
 import { baseApi } from '@/store/base-api';
-import { historyEntries, type HistoryEntry } from './schema';
+import {
+  deleteEntry,
+  getEntry,
+  type HistoryFilter,
+  listEntries,
+  saveEntry,
+} from './repository';
+import type { HistoryEntry } from './schema';
 
 export const {
   useListHistoryInfiniteQuery,
@@ -12,59 +16,27 @@ export const {
   useDeleteHistoryEntryMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['History'] }).injectEndpoints({
   endpoints: build => ({
-    listHistory: build.infiniteQuery<
-      HistoryEntry[],
-      { miniAppId?: string; query: string },
-      number
-    >({
+    listHistory: build.infiniteQuery<HistoryEntry[], HistoryFilter, number>({
       infiniteQueryOptions: OFFSET_PAGING,
       query:
-        ({ queryArg: { miniAppId, query }, pageParam }) =>
-        ({ database }) =>
-          database
-            .select()
-            .from(historyEntries)
-            .where(
-              and(
-                miniAppId ? eq(historyEntries.miniAppId, miniAppId) : undefined,
-                matchSearchText(historyEntries.searchText, query),
-              ),
-            )
-            .orderBy(desc(historyEntries.createdAt))
-            .limit(PAGE_SIZE)
-            .offset(pageParam),
+        ({ queryArg, pageParam }) =>
+        dependencies =>
+          listEntries(dependencies, queryArg, pageParam),
       providesTags: ['History'],
     }),
     getHistoryEntry: build.query<HistoryEntry | null, string>({
-      query:
-        id =>
-        async ({ database }) =>
-          (
-            await database
-              .select()
-              .from(historyEntries)
-              .where(eq(historyEntries.id, id))
-          )[0],
+      query: id => dependencies => getEntry(dependencies, id),
       providesTags: ['History'],
     }),
-    saveHistoryEntry: build.mutation<unknown, HistoryEntry>({
-      query:
-        entry =>
-        ({ database }) =>
-          database
-            .insert(historyEntries)
-            .values({
-              ...entry,
-              searchText: foldText(`${entry.title} ${entry.text}`),
-            })
-            .onConflictDoNothing(),
+    saveHistoryEntry: build.mutation<null, HistoryEntry>({
+      query: entry => dependencies => saveEntry(dependencies, entry),
       invalidatesTags: ['History'],
     }),
-    deleteHistoryEntry: build.mutation<unknown, HistoryEntry>({
+    deleteHistoryEntry: build.mutation<null, HistoryEntry>({
       query:
         ({ id }) =>
-        ({ database }) =>
-          database.delete(historyEntries).where(eq(historyEntries.id, id)),
+        dependencies =>
+          deleteEntry(dependencies, id),
       invalidatesTags: ['History'],
     }),
   }),

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { LocalFile } from '@/services/files';
 
 export const historyEntries = sqliteTable(
   'history_entries',
@@ -10,13 +11,23 @@ export const historyEntries = sqliteTable(
     text: text().notNull(),
     result: text({ mode: 'json' }).notNull(),
     attachmentName: text(),
+    /** Describes the result's file, which is stored at `history/<id>.<extension>`. */
+    storedFile: text({ mode: 'json' }).$type<
+      Pick<LocalFile, 'name' | 'mimeType'>
+    >(),
+    /** A deleted entry stays until the next launch, so that Undo still has its file. */
+    isDeleted: integer({ mode: 'boolean' }).notNull().default(false),
     searchText: text().notNull(),
     createdAt: integer().notNull(),
   },
   table => [index('history_entries_created_at').on(table.createdAt)],
 );
 
-export type HistoryEntry = Omit<
-  typeof historyEntries.$inferSelect,
-  'searchText'
->;
+export interface HistoryEntry
+  extends Omit<
+    typeof historyEntries.$inferSelect,
+    'searchText' | 'storedFile' | 'isDeleted'
+  > {
+  /** Absent in lists. */
+  file?: LocalFile;
+}

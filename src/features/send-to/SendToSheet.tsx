@@ -14,10 +14,11 @@ import {
 } from '../catalog/shared-content';
 
 /** Returns the mini-apps, other than the open one, that accept `type`. */
-export function useSendTargets(type: SharedContentType): MiniAppManifest[] {
+export function useSendTargets(type?: SharedContentType): MiniAppManifest[] {
   const openMiniApp = useContext(OpenMiniAppContext)?.manifest;
   return useMiniApps().filter(
-    miniApp => miniApp !== openMiniApp && miniApp.accepts?.includes(type),
+    miniApp =>
+      miniApp !== openMiniApp && type && miniApp.accepts?.includes(type),
   );
 }
 

@@ -1,24 +1,84 @@
-import Trash from 'lucide-react-native/icons/trash-2';
-import React from 'react';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import React, { useState } from 'react';
 import { ErrorState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
-import { useLoadedComponent } from '@/components/use-loaded-component';
+import { useShowError } from '@/components/Toast';
+import { useLoaded } from '@/components/use-loaded';
 import { useMiniApp } from '@/features/catalog/catalog-context';
+import type { ResultPresenter } from '@/features/catalog/contributions';
 import type { RootScreenProps } from '@/features/catalog/routes';
-import { useGetHistoryEntryQuery } from '@/features/history/history-api';
+import {
+  useGetHistoryEntryQuery,
+  useSaveHistoryEntryMutation,
+} from '@/features/history/history-api';
+import type { HistoryEntry } from '@/features/history/schema';
+import { FileActionBar } from '@/features/send-to/FileActionBar';
 import { TextActionBar } from '@/features/send-to/TextActionBar';
 import { useCommonTranslate } from '@/i18n/common';
 import { useLanguage } from '@/i18n/translations';
 import { useDeleteHistoryEntry } from './hooks/use-delete-history-entry';
+
+interface SavedResultProps {
+  entry: HistoryEntry;
+  title: string;
+  presenter: ResultPresenter<unknown>;
+  onDelete(): void;
+}
+
+function SavedResult({
+  entry,
+  title,
+  presenter,
+  onDelete,
+}: SavedResultProps): React.JSX.Element {
+  const t = useCommonTranslate();
+  const showError = useShowError();
+  const [saveHistoryEntry] = useSaveHistoryEntryMutation();
+  // Held here too, since an edited field cannot wait for the database on each keystroke.
+  const [result, setResult] = useState(entry.result);
+
+  const changeResult = (newResult: unknown): void => {
+    setResult(newResult);
+    saveHistoryEntry({
+      ...entry,
+      ...presenter.summarize(newResult),
+      result: newResult,
+    })
+      .unwrap()
+      .catch(showError);
+  };
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        <IconButton icon={Trash2Icon} label={t('delete')} onPress={onDelete} />
+      }
+      footer={
+        entry.file ? (
+          <FileActionBar file={entry.file} />
+        ) : (
+          <TextActionBar text={entry.text} />
+        )
+      }
+    >
+      <presenter.View
+        result={result}
+        file={entry.file}
+        attachmentName={entry.attachmentName ?? undefined}
+        onChange={changeResult}
+      />
+    </Screen>
+  );
+}
 
 /** Opens on every plan, whichever tool made the result. */
 export function HistoryEntryScreen({
   navigation,
   route,
 }: RootScreenProps<'HistoryEntry'>): React.JSX.Element {
-  const t = useCommonTranslate();
   const language = useLanguage();
   const deleteEntry = useDeleteHistoryEntry();
   const {
@@ -27,9 +87,8 @@ export function HistoryEntryScreen({
     refetch,
   } = useGetHistoryEntryQuery(route.params.id);
   const miniApp = useMiniApp(entry?.miniAppId);
-  const ResultView = useLoadedComponent(miniApp?.loadResultView);
-
-  if (!entry || !ResultView) {
+  const presenter = useLoaded(miniApp?.loadResultPresenter);
+  if (!entry || !miniApp || !presenter) {
     return (
       <Screen>
         {error ? (
@@ -41,23 +100,11 @@ export function HistoryEntryScreen({
     );
   }
   return (
-    <Screen
-      title={miniApp?.name[language]}
-      actions={
-        <IconButton
-          icon={Trash}
-          label={t('delete')}
-          onPress={async () =>
-            (await deleteEntry(entry)) && navigation.goBack()
-          }
-        />
-      }
-      footer={<TextActionBar text={entry.text} />}
-    >
-      <ResultView
-        result={entry.result as never}
-        attachmentName={entry.attachmentName ?? undefined}
-      />
-    </Screen>
+    <SavedResult
+      entry={entry}
+      title={miniApp.name[language]}
+      presenter={presenter}
+      onDelete={async () => (await deleteEntry(entry)) && navigation.goBack()}
+    />
   );
 }

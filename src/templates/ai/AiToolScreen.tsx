@@ -1,13 +1,13 @@
-import History from 'lucide-react-native/icons/history';
-import Pencil from 'lucide-react-native/icons/pencil';
-import React, { type ComponentType } from 'react';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import React from 'react';
 import { View } from 'react-native';
 import type { AiResult, AiToolId } from '@/api/types';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useCurrentMiniApp } from '@/features/catalog/catalog-context';
-import type { ResultViewProps } from '@/features/catalog/contributions';
+import type { ResultPresenter } from '@/features/catalog/contributions';
 import { MiniAppIcon } from '@/features/catalog/MiniAppIcon';
 import { MiniAppScreen } from '@/features/catalog/MiniAppScreen';
 import { useRootNavigation } from '@/features/catalog/routes';
@@ -17,33 +17,26 @@ import { useTranslate } from './locales';
 import { ResultActions } from './ResultActions';
 import { RunProgress } from './RunProgress';
 import { isRunActive } from './runs-slice';
-import type { AiTool } from './use-ai-tool';
-
-export interface ResultSummary {
-  /** For History. */
-  title: string;
-  /** For Copy, Share and Send to. */
-  text: string;
-}
+import type { AiForm } from './use-ai-form';
 
 interface AiToolScreenProps<Id extends AiToolId> {
-  tool: AiTool<Id>;
-  description: string;
-  ResultView: ComponentType<ResultViewProps<AiResult<Id>>>;
-  summarizeResult(result: AiResult<Id>): ResultSummary;
-  /** Validates the form and calls `tool.generate`. */
-  onSubmit(): void;
+  form: Pick<AiForm<Id>, 'tool' | 'submit'>;
+  presenter: ResultPresenter<AiResult<Id>>;
+  description?: string;
+  submitLabel?: string;
+  /** False while a required attachment is missing. */
+  canSubmit?: boolean;
   /** The form's fields. */
   children: React.ReactNode;
 }
 
 /** Moves between a tool's form, its progress and its result. */
 export function AiToolScreen<Id extends AiToolId>({
-  tool,
+  form: { tool, submit },
+  presenter,
   description,
-  ResultView,
-  summarizeResult,
-  onSubmit,
+  submitLabel,
+  canSubmit = true,
   children,
 }: AiToolScreenProps<Id>): React.JSX.Element {
   const t = useTranslate();
@@ -52,9 +45,11 @@ export function AiToolScreen<Id extends AiToolId>({
   const miniApp = useCurrentMiniApp();
   const { run, request, result } = tool;
 
+  // The keys give each phase its own scroll position.
   if (isRunActive(run)) {
     return (
       <MiniAppScreen
+        key="progress"
         footer={
           <Button
             variant="secondary"
@@ -74,14 +69,16 @@ export function AiToolScreen<Id extends AiToolId>({
       id: run.id,
       miniAppId: tool.id,
       result,
+      file: run.file,
       attachmentName: attachmentName ?? null,
-      ...summarizeResult(result),
+      ...presenter.summarize(result),
     };
     return (
       <MiniAppScreen
+        key="result"
         actions={
           <IconButton
-            icon={Pencil}
+            icon={PencilIcon}
             label={tCommon('edit')}
             onPress={tool.showForm}
           />
@@ -89,32 +86,49 @@ export function AiToolScreen<Id extends AiToolId>({
         footer={
           <ResultActions
             entry={entry}
+            isSavedAutomatically={presenter.isSavedAutomatically}
             onRegenerate={() => tool.generate(request)}
           />
         }
       >
-        <ResultView result={result} attachmentName={attachmentName} />
+        <presenter.View
+          result={result}
+          file={run.file}
+          attachment={request.attachment ?? undefined}
+          attachmentName={attachmentName}
+          onChange={tool.changeResult}
+        />
       </MiniAppScreen>
     );
   }
 
   return (
     <MiniAppScreen
+      key="form"
       actions={
         <IconButton
-          icon={History}
+          icon={HistoryIcon}
           label={t('history')}
           onPress={() => navigation.navigate('History', { miniAppId: tool.id })}
         />
       }
-      footer={<GenerateFooter run={run} onGenerate={onSubmit} />}
+      footer={
+        <GenerateFooter
+          run={run}
+          label={submitLabel}
+          isDisabled={!canSubmit}
+          onGenerate={submit}
+        />
+      }
     >
-      <View className="flex-row items-center gap-3 pb-1">
-        <MiniAppIcon miniApp={miniApp} size={48} />
-        <Text tone="muted" className="flex-1">
-          {description}
-        </Text>
-      </View>
+      {!!description && (
+        <View className="flex-row items-center gap-3 pb-1">
+          <MiniAppIcon miniApp={miniApp} size={48} />
+          <Text tone="muted" className="flex-1">
+            {description}
+          </Text>
+        </View>
+      )}
       {children}
     </MiniAppScreen>
   );

@@ -22,20 +22,26 @@ import { CATEGORY_COLORS } from '@/theme/tokens';
 import { MAX_UPLOAD_BYTES } from './job-requests';
 import { useTranslate } from './locales';
 
-const DOCUMENT_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-  'text/plain',
-  'image/jpeg',
-  'image/png',
-];
+const MIME_TYPES = {
+  document: [
+    'application/pdf',
+    'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    'text/plain',
+    'image/jpeg',
+    'image/png',
+  ],
+  photo: ['image/jpeg', 'image/png', 'image/webp'],
+  audio: ['audio/*'],
+};
 
 interface AttachmentFieldProps {
+  kind?: keyof typeof MIME_TYPES;
   value: LocalFile | null;
   onChange(file: LocalFile | null): void;
 }
 
 export function AttachmentField({
+  kind = 'document',
   value,
   onChange,
 }: AttachmentFieldProps): React.JSX.Element {
@@ -71,7 +77,7 @@ export function AttachmentField({
   const pickDocument = async (): Promise<LocalFile | undefined> =>
     (
       await filePicker.pickFiles({
-        mimeTypes: DOCUMENT_TYPES,
+        mimeTypes: MIME_TYPES[kind],
         maxBytes: MAX_UPLOAD_BYTES,
       })
     )[0];
@@ -109,14 +115,16 @@ export function AttachmentField({
         ) : (
           <ListRow
             icon={Paperclip}
-            title={t('attach')}
+            title={t(`attach.${kind}`)}
             titleTone="link"
             trailing={
               <Text variant="secondary" tone="muted">
                 {t('attachLimit')}
               </Text>
             }
-            onPress={() => setIsChoosing(true)}
+            onPress={() =>
+              kind === 'audio' ? attachFile(pickDocument) : setIsChoosing(true)
+            }
           />
         )}
       </RowGroup>
@@ -125,7 +133,7 @@ export function AttachmentField({
         <PermissionBanner name="camera" status={camera.status} />
       )}
       <ActionSheet
-        title={t('attach')}
+        title={t(`attach.${kind}`)}
         isOpen={isChoosing}
         onClose={() => setIsChoosing(false)}
         actions={[

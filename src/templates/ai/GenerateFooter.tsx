@@ -29,12 +29,16 @@ function useCostText(): string {
 
 interface GenerateFooterProps {
   run: AiRun | undefined;
+  label?: string;
+  isDisabled?: boolean;
   onGenerate(): void;
 }
 
 /** The Generate button with its cost, under the cause of the last failure. */
 export function GenerateFooter({
   run,
+  label,
+  isDisabled,
   onGenerate,
 }: GenerateFooterProps): React.JSX.Element {
   const t = useTranslate();
@@ -62,8 +66,8 @@ export function GenerateFooter({
       )}
       <Button
         icon={Sparkles}
-        label={error ? tCommon('retry') : t('generate')}
-        isDisabled={!isOnline}
+        label={error ? tCommon('retry') : label ?? t('generate')}
+        isDisabled={isDisabled || !isOnline}
         onPress={onGenerate}
       />
       <Text variant="secondary" tone="muted" className="text-center">

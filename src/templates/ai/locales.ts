@@ -15,7 +15,15 @@ const en = {
   costGuest: 'Sign in to get free AI credits',
   notCharged: 'No credit was used.',
   notAdvice: 'This is not professional advice.',
-  attach: 'Attach a file or photo',
+  required: 'Fill this in first.',
+  tooLong: 'Use at most {{limit}} characters.',
+  optional: '{{label}} (optional)',
+  enlarge: 'View full screen',
+  attach: {
+    document: 'Attach a file or photo',
+    photo: 'Add a photo',
+    audio: 'Choose a recording',
+  },
   attachLimit: 'Up to 10 MB',
   chooseFile: 'Choose a file',
   choosePhoto: 'Choose a photo',
@@ -37,7 +45,7 @@ const en = {
       'This is too long for the AI to read in one go. Split it into parts.',
     file_expired: 'The attachment has expired. Please try again.',
     file_unsupported:
-      "This kind of file can't be read. Use a PDF, DOCX, text file or photo.",
+      "This tool can't read this kind of file. Documents can be PDF, DOCX, text or a photo.",
     file_damaged: "This file is damaged and can't be read.",
     file_encrypted:
       'This PDF has a password. Save a copy without it and try again.',
@@ -65,7 +73,15 @@ const de: typeof en = {
   costGuest: 'Melde dich für kostenlose KI-Credits an',
   notCharged: 'Es wurde kein Credit verbraucht.',
   notAdvice: 'Dies ist keine professionelle Beratung.',
-  attach: 'Datei oder Foto anhängen',
+  required: 'Fülle zuerst dieses Feld aus.',
+  tooLong: 'Verwende höchstens {{limit}} Zeichen.',
+  optional: '{{label}} (optional)',
+  enlarge: 'Im Vollbild ansehen',
+  attach: {
+    document: 'Datei oder Foto anhängen',
+    photo: 'Foto hinzufügen',
+    audio: 'Aufnahme wählen',
+  },
   attachLimit: 'Bis 10 MB',
   chooseFile: 'Datei wählen',
   choosePhoto: 'Foto wählen',
@@ -90,7 +106,7 @@ const de: typeof en = {
       'Das ist zu lang, um es in einem Stück zu lesen. Teile es auf.',
     file_expired: 'Der Anhang ist abgelaufen. Bitte versuche es erneut.',
     file_unsupported:
-      'Dieser Dateityp lässt sich nicht lesen. Verwende PDF, DOCX, Text oder ein Foto.',
+      'Dieses Tool kann diesen Dateityp nicht lesen. Dokumente können PDF, DOCX, Text oder ein Foto sein.',
     file_damaged: 'Diese Datei ist beschädigt und lässt sich nicht lesen.',
     file_encrypted:
       'Dieses PDF hat ein Passwort. Speichere eine Kopie ohne Passwort und versuche es erneut.',

@@ -1,4 +1,5 @@
 import isEqual from 'lodash-es/isEqual';
+import { downloadFile } from '@/api/download-file';
 import type { AiToolId } from '@/api/types';
 import { selectSession } from '@/features/session/session-slice';
 import { refreshUser } from '@/features/session/session-thunks';
@@ -87,15 +88,22 @@ export function startRun(
         progress => updateRun({ job: progress }),
         isAbandoned,
       );
-      updateRun(
-        job.status === 'done'
-          ? { phase: 'done', job }
-          : {
-              phase: 'failed',
-              job,
-              error: { code: job.errorCode ?? 'unknown' },
-            },
-      );
+      if (job.status === 'done') {
+        const file = job.outputFileKey
+          ? await downloadFile(
+              dependencies,
+              { url: `/files/${job.outputFileKey}` },
+              job.output || toolId,
+            )
+          : undefined;
+        updateRun({ phase: 'done', job, file });
+      } else {
+        updateRun({
+          phase: 'failed',
+          job,
+          error: { code: job.errorCode ?? 'unknown' },
+        });
+      }
     } catch (error) {
       updateRun({ phase: 'failed', error: getErrorDetails(error) });
     } finally {

@@ -12,6 +12,8 @@ import { rootReducer, type RootState } from '@/store/root-reducer';
 
 export interface AiRequest<Id extends AiToolId = AiToolId> {
   input: AiInput<Id>;
+  /** What the form held, from which it is refilled. */
+  formValues: object;
   attachment: LocalFile | null;
 }
 
@@ -22,6 +24,8 @@ export interface AiRun {
   request: AiRequest;
   phase: 'editing' | 'uploading' | 'working' | 'done' | 'failed';
   job?: AiJob;
+  /** The downloaded output file. */
+  file?: LocalFile;
   error?: ErrorDetails;
 }
 

@@ -1,9 +1,9 @@
-import type { AiResult, AiToolId } from '@/api/types';
+import type { AiJob, AiResult, AiToolId } from '@/api/types';
 import { useRootNavigation } from '@/features/catalog/routes';
 import { useRequireSignIn } from '@/features/session/use-require-sign-in';
 import { useAppDispatch, useAppSelector } from '@/store/store';
 import { closeRun, startRun } from './run-thunks';
-import { type AiRequest, type AiRun, selectRun } from './runs-slice';
+import { type AiRequest, type AiRun, selectRun, setRun } from './runs-slice';
 
 export interface AiTool<Id extends AiToolId> {
   id: Id;
@@ -14,6 +14,7 @@ export interface AiTool<Id extends AiToolId> {
   /** Asks a guest to sign in first, and shows the Paywall when credits or the plan fall short. */
   generate(request: AiRequest<Id>): void;
   showForm(): void;
+  changeResult(result: AiResult<Id>): void;
 }
 
 export function useAiTool<Id extends AiToolId>(id: Id): AiTool<Id> {
@@ -42,6 +43,14 @@ export function useAiTool<Id extends AiToolId>(id: Id): AiTool<Id> {
     result:
       run?.phase === 'done' ? (run.job?.result as AiResult<Id>) : undefined,
     generate: request => requireSignIn(() => runRequest(request)),
+    changeResult: result =>
+      run &&
+      dispatch(
+        setRun({
+          toolId: id,
+          run: { ...run, job: { ...run.job, result } as AiJob },
+        }),
+      ),
     showForm: () => dispatch(closeRun(id)),
   };
 }

@@ -20,11 +20,14 @@ const MAX_EDITABLE_LENGTH = 50_000;
 interface InputSectionProps {
   input: TextToolInput;
   placeholder: string;
+  /** Uses the body font instead of a monospaced one. */
+  isProse?: boolean;
 }
 
 export function InputSection({
   input,
   placeholder,
+  isProse,
 }: InputSectionProps): React.JSX.Element {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
@@ -65,8 +68,10 @@ export function InputSection({
           autoCorrect={false}
           spellCheck={false}
           smartInsertDelete={false}
-          className="h-[150px] rounded-card bg-card p-3.5 text-[13px]"
-          style={styles.code}
+          className={`h-[150px] rounded-card bg-card p-3.5 ${
+            isProse ? 'text-[16px]' : 'text-[13px]'
+          }`}
+          style={!isProse && styles.code}
         />
       )}
       <FieldError message={input.errorMessage} />

@@ -1,95 +1,50 @@
-import React, { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import type { AiResult } from '@/api/types';
-import { FormTextField } from '@/components/TextField';
-import { useOnOpen } from '@/features/catalog/catalog-context';
-import { AiToolScreen, type ResultSummary } from '@/templates/ai/AiToolScreen';
+import React from 'react';
+import { AiToolScreen } from '@/templates/ai/AiToolScreen';
 import { AttachmentField } from '@/templates/ai/AttachmentField';
-import { formatAdviceNotice } from '@/templates/ai/AdviceBanner';
-import { useAiTool } from '@/templates/ai/use-ai-tool';
-import { ContractResultView } from './ContractResultView';
-import { translate, useTranslate } from './locales';
-
-function summarizeReview({
-  title,
-  summary,
-  clauses,
-}: AiResult<'contract-analyzer'>): ResultSummary {
-  const clauseTexts = clauses.map(
-    clause =>
-      `${clause.title} (${translate(`risks.${clause.risk}`)})\n“${
-        clause.quote
-      }”\n${clause.explanation}`,
-  );
-  return {
-    title,
-    text: [
-      title,
-      summary,
-      ...clauseTexts,
-      formatAdviceNotice(translate('advice')),
-    ].join('\n\n'),
-  };
-}
+import { PromptField } from '@/templates/ai/PromptField';
+import { preferAttachment, useAiForm } from '@/templates/ai/use-ai-form';
+import { useTranslate } from './locales';
+import { presenter } from './presenter';
 
 export function ContractAnalyzerScreen(): React.JSX.Element {
   const t = useTranslate();
-  const tool = useAiTool('contract-analyzer');
-  const { control, handleSubmit } = useForm({
-    defaultValues: { text: '', role: '', concerns: '', ...tool.request?.input },
-  });
-  const [attachment, setAttachment] = useState(
-    tool.request?.attachment ?? null,
+  const form = useAiForm(
+    'contract-analyzer',
+    { text: '', role: '', concerns: '' },
+    preferAttachment,
   );
-
-  useOnOpen(({ content }) => {
-    if (content?.type === 'pdf') {
-      tool.showForm();
-      setAttachment(content.file);
-    }
-  });
-
-  const submitForm = handleSubmit(input =>
-    tool.generate({
-      input: attachment ? { ...input, text: '' } : input,
-      attachment,
-    }),
-  );
-
+  const { control } = form;
   return (
     <AiToolScreen
-      tool={tool}
+      form={form}
+      presenter={presenter}
       description={t('description')}
-      ResultView={ContractResultView}
-      summarizeResult={summarizeReview}
-      onSubmit={submitForm}
     >
-      <AttachmentField value={attachment} onChange={setAttachment} />
-      {!attachment && (
-        <FormTextField
+      <AttachmentField value={form.attachment} onChange={form.setAttachment} />
+      {!form.attachment && (
+        <PromptField
           control={control}
           name="text"
-          rules={{
-            validate: text => text.trim() !== '' || t('textRequired'),
-            maxLength: { value: 200_000, message: t('textTooLong') },
-          }}
           label={t('text')}
+          maxLength={200_000}
           multiline
         />
       )}
-      <FormTextField
+      <PromptField
         control={control}
         name="role"
         label={t('role')}
         placeholder={t('rolePlaceholder')}
         maxLength={100}
+        isOptional
       />
-      <FormTextField
+      <PromptField
         control={control}
         name="concerns"
         label={t('concerns')}
         placeholder={t('concernsPlaceholder')}
         maxLength={1000}
+        isOptional
       />
     </AiToolScreen>
   );

@@ -15,6 +15,5 @@ export const manifest: MiniAppManifest = {
   accepts: ['pdf'],
   loadScreen: async () =>
     (await import('./ContractAnalyzerScreen')).ContractAnalyzerScreen,
-  loadResultView: async () =>
-    (await import('./ContractResultView')).ContractResultView,
+  loadResultPresenter: async () => (await import('./presenter')).presenter,
 };

@@ -1,52 +1,27 @@
-import React, { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import type { AiInput, AiResult } from '@/api/types';
-import { ChipGroup } from '@/components/Chips';
-import { Field } from '@/components/Field';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import React from 'react';
+import { FormChoice } from '@/components/FormChoices';
 import { FormTextField } from '@/components/TextField';
-import { AiToolScreen, type ResultSummary } from '@/templates/ai/AiToolScreen';
+import { AiToolScreen } from '@/templates/ai/AiToolScreen';
 import { AttachmentField } from '@/templates/ai/AttachmentField';
-import { useAiTool } from '@/templates/ai/use-ai-tool';
-import { EmailResultView } from './EmailResultView';
+import { PromptField } from '@/templates/ai/PromptField';
+import { useAiForm } from '@/templates/ai/use-ai-form';
 import { useTranslate } from './locales';
-
-const TONES = ['friendly', 'formal', 'direct', 'apologetic'] as const;
-const LENGTHS = ['short', 'medium', 'long'] as const;
-const DEFAULT_INPUT: Required<AiInput<'email-composer'>> = {
-  recipient: '',
-  instructions: '',
-  tone: 'friendly',
-  length: 'medium',
-};
-
-function summarizeEmail({
-  subject,
-  body,
-}: AiResult<'email-composer'>): ResultSummary {
-  return {
-    title: subject || body.slice(0, 60),
-    text: `${subject}\n\n${body}`.trim(),
-  };
-}
+import { presenter } from './presenter';
 
 export function EmailComposerScreen(): React.JSX.Element {
   const t = useTranslate();
-  const tool = useAiTool('email-composer');
-  const { control, handleSubmit } = useForm({
-    defaultValues: { ...DEFAULT_INPUT, ...tool.request?.input },
+  const form = useAiForm('email-composer', {
+    recipient: '',
+    instructions: '',
+    tone: 'friendly',
+    length: 'medium',
   });
-  const [attachment, setAttachment] = useState(
-    tool.request?.attachment ?? null,
-  );
-
+  const { control } = form;
   return (
     <AiToolScreen
-      tool={tool}
+      form={form}
+      presenter={presenter}
       description={t('description')}
-      ResultView={EmailResultView}
-      summarizeResult={summarizeEmail}
-      onSubmit={handleSubmit(input => tool.generate({ input, attachment }))}
     >
       <FormTextField
         control={control}
@@ -55,52 +30,29 @@ export function EmailComposerScreen(): React.JSX.Element {
         placeholder={t('recipientPlaceholder')}
         maxLength={200}
       />
-      <FormTextField
+      <PromptField
         control={control}
         name="instructions"
-        rules={{
-          validate: text => text.trim() !== '' || t('instructionsRequired'),
-          maxLength: { value: 4000, message: t('instructionsTooLong') },
-        }}
         label={t('instructions')}
         placeholder={t('instructionsPlaceholder')}
+        maxLength={4000}
         multiline
       />
-      <Field label={t('tone')}>
-        <Controller
-          control={control}
-          name="tone"
-          render={({ field }) => (
-            <ChipGroup
-              label={t('tone')}
-              options={TONES.map(value => ({
-                value,
-                label: t(`tones.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Field>
-      <Field label={t('length')}>
-        <Controller
-          control={control}
-          name="length"
-          render={({ field }) => (
-            <SegmentedControl
-              label={t('length')}
-              options={LENGTHS.map(value => ({
-                value,
-                label: t(`lengths.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Field>
-      <AttachmentField value={attachment} onChange={setAttachment} />
+      <FormChoice
+        control={control}
+        name="tone"
+        label={t('tone')}
+        values={['friendly', 'formal', 'direct', 'apologetic']}
+        getLabel={value => t(`tones.${value}`)}
+      />
+      <FormChoice
+        control={control}
+        name="length"
+        label={t('length')}
+        values={['short', 'medium', 'long']}
+        getLabel={value => t(`lengths.${value}`)}
+      />
+      <AttachmentField value={form.attachment} onChange={form.setAttachment} />
     </AiToolScreen>
   );
 }

@@ -14,6 +14,5 @@ export const manifest: MiniAppManifest = {
   permissions: ['camera'],
   loadScreen: async () =>
     (await import('./EmailComposerScreen')).EmailComposerScreen,
-  loadResultView: async () =>
-    (await import('./EmailResultView')).EmailResultView,
+  loadResultPresenter: async () => (await import('./presenter')).presenter,
 };

@@ -4,11 +4,9 @@ export const de: typeof en = {
   description:
     'Eine klare Zusammenfassung und die Klauseln, die du vor der Unterschrift prüfen solltest.',
   text: 'Oder Vertragstext einfügen',
-  textRequired: 'Hänge den Vertrag an oder füge seinen Text ein.',
-  textTooLong: 'Das ist zu lang, um es in einem Stück zu lesen. Teile es auf.',
-  role: 'Deine Seite (optional)',
+  role: 'Deine Seite',
   rolePlaceholder: 'Mieterin, Arbeitnehmer, Käuferin …',
-  concerns: 'Was macht dir Sorgen? (optional)',
+  concerns: 'Was macht dir Sorgen?',
   concernsPlaceholder: 'Kann ich früher kündigen?',
   advice: 'Hol dir vor der Unterschrift Rechtsrat.',
   clauses: 'Zu prüfende Klauseln',

@@ -1,11 +1,9 @@
 export const en = {
   description: 'Get a plain summary and the clauses to check before you sign.',
   text: 'Or paste the contract',
-  textRequired: 'Attach the contract or paste its text.',
-  textTooLong: 'This is too long to read in one go. Split it into parts.',
-  role: 'Your side (optional)',
+  role: 'Your side',
   rolePlaceholder: 'Tenant, employee, buyer…',
-  concerns: 'What worries you? (optional)',
+  concerns: 'What worries you?',
   concernsPlaceholder: 'Can I leave early?',
   advice: 'Ask a lawyer before you sign.',
   clauses: 'Clauses to check',

@@ -7,9 +7,6 @@ export const de: typeof en = {
   instructions: 'Was soll darin stehen?',
   instructionsPlaceholder:
     'Der Wasserhahn tropft. Bitte um Reparatur bis Freitag.',
-  instructionsRequired: 'Beschreibe kurz, worum es geht.',
-  instructionsTooLong:
-    'Verwende höchstens 4.000 Zeichen oder hänge den Text als Datei an.',
   tone: 'Ton',
   tones: {
     friendly: 'Freundlich',

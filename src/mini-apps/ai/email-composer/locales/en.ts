@@ -5,9 +5,6 @@ export const en = {
   instructions: 'What should it say?',
   instructionsPlaceholder:
     'The kitchen tap is dripping. Ask for a repair before Friday.',
-  instructionsRequired: 'Say in a few words what the email is about.',
-  instructionsTooLong:
-    'Use at most 4,000 characters, or attach the text as a file.',
   tone: 'Tone',
   tones: {
     friendly: 'Friendly',

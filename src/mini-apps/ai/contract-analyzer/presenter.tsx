@@ -1,4 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
 import React from 'react';
 import { View } from 'react-native';
 import type { AiResult, Schemas } from '@/api/types';
@@ -8,10 +8,13 @@ import { Card } from '@/components/Card';
 import { IconCircle } from '@/components/IconCircle';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { ResultViewProps } from '@/features/catalog/contributions';
-import { AdviceBanner } from '@/templates/ai/AdviceBanner';
+import type {
+  ResultPresenter,
+  ResultViewProps,
+} from '@/features/catalog/contributions';
+import { AdviceBanner, formatAdviceNotice } from '@/templates/ai/AdviceBanner';
 import { CATEGORY_COLORS } from '@/theme/tokens';
-import { useTranslate } from './locales';
+import { translate, useTranslate } from './locales';
 
 const TONE_BY_RISK = {
   high: 'danger',
@@ -46,7 +49,7 @@ function ClauseCard({ clause }: ClauseCardProps): React.JSX.Element {
   );
 }
 
-export function ContractResultView({
+function ContractResultView({
   result,
   attachmentName,
 }: ResultViewProps<AiResult<'contract-analyzer'>>): React.JSX.Element {
@@ -62,7 +65,7 @@ export function ContractResultView({
       <AdviceBanner detail={t('advice')} />
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconCircle icon={FileText} color={CATEGORY_COLORS.ai} />
+          <IconCircle icon={FileTextIcon} color={CATEGORY_COLORS.ai} />
           <View className="flex-1">
             <Text weight="semibold">{result.title}</Text>
             {source !== '' && (
@@ -88,3 +91,24 @@ export function ContractResultView({
     </>
   );
 }
+
+export const presenter: ResultPresenter<AiResult<'contract-analyzer'>> = {
+  View: ContractResultView,
+  summarize({ title, summary, clauses }) {
+    const clauseTexts = clauses.map(
+      clause =>
+        `${clause.title} (${translate(`risks.${clause.risk}`)})\n“${
+          clause.quote
+        }”\n${clause.explanation}`,
+    );
+    return {
+      title,
+      text: [
+        title,
+        summary,
+        ...clauseTexts,
+        formatAdviceNotice(translate('advice')),
+      ].join('\n\n'),
+    };
+  },
+};

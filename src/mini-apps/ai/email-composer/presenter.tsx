@@ -1,4 +1,4 @@
-import Send from 'lucide-react-native/icons/send';
+import SendIcon from 'lucide-react-native/icons/send';
 import React from 'react';
 import { View } from 'react-native';
 import type { AiResult } from '@/api/types';
@@ -6,11 +6,14 @@ import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useShowToast } from '@/components/Toast';
-import type { ResultViewProps } from '@/features/catalog/contributions';
+import type {
+  ResultPresenter,
+  ResultViewProps,
+} from '@/features/catalog/contributions';
 import { useServices } from '@/services/services-context';
 import { useTranslate } from './locales';
 
-export function EmailResultView({
+function EmailResultView({
   result: { subject, body },
 }: ResultViewProps<AiResult<'email-composer'>>): React.JSX.Element {
   const t = useTranslate();
@@ -43,10 +46,18 @@ export function EmailResultView({
       </RowGroup>
       <Button
         variant="secondary"
-        icon={Send}
+        icon={SendIcon}
         label={t('openInMail')}
         onPress={openMailApp}
       />
     </>
   );
 }
+
+export const presenter: ResultPresenter<AiResult<'email-composer'>> = {
+  View: EmailResultView,
+  summarize: ({ subject, body }) => ({
+    title: subject || body.slice(0, 60),
+    text: `${subject}\n\n${body}`.trim(),
+  }),
+};

@@ -1,0 +1,10 @@
+export const en = {
+  translate: 'Translate',
+  detect: 'Detect language',
+  sourceLanguage: 'From',
+  targetLanguage: 'To',
+  swap: 'Swap languages',
+  text: 'Text',
+  textPlaceholder: 'Type or paste, or attach a photo of a sign or menu.',
+  recent: 'Recent',
+};

@@ -1,0 +1,28 @@
+export const en = {
+  description: 'A logo for your brand, club or project.',
+  brandName: 'Name',
+  business: 'What do you do?',
+  businessPlaceholder: 'A neighborhood bakery',
+  shape: 'Type',
+  shapes: { symbol: 'Symbol', wordmark: 'Wordmark', emblem: 'Emblem' },
+  style: 'Style',
+  styles: {
+    minimal: 'Minimal',
+    playful: 'Playful',
+    elegant: 'Elegant',
+    bold: 'Bold',
+    vintage: 'Vintage',
+  },
+  color: 'Main color',
+  colors: {
+    blue: 'Blue',
+    green: 'Green',
+    red: 'Red',
+    orange: 'Orange',
+    purple: 'Purple',
+    black: 'Black',
+  },
+  previews: 'On light and dark',
+  light: 'The logo on light',
+  dark: 'The logo on dark',
+};
