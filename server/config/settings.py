@@ -29,6 +29,8 @@ INSTALLED_APPS = [
     "plans",
     "files",
     "ai",
+    "families",
+    "billing",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

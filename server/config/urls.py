@@ -7,6 +7,8 @@ urlpatterns = [
     path("", include("plans.urls")),
     path("", include("files.urls")),
     path("", include("ai.urls")),
+    path("", include("billing.urls")),
+    path("", include("families.urls")),
     path("admin/", admin.site.urls),
 ]
 

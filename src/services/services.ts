@@ -1,5 +1,6 @@
 /** Everything that the app needs from a device. Each entry point hands in its own set. */
 import type { AppConfig } from './app-config';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crash-reporter';
@@ -17,6 +18,7 @@ import type { NativeViews } from './views';
 
 export interface Services {
   config: AppConfig;
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   crashReporter: CrashReporter;
