@@ -22,8 +22,11 @@ class User(AbstractBaseUser, PermissionsMixin):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=80, blank=True)
+    # billing.services.update_user_plan writes these four. Read the plan through plans.access.
     plan_id = models.CharField(max_length=16, choices=PlanId, default=PlanId.FREE)
-    renews_at = models.DateTimeField(null=True, blank=True)
+    renews_at = models.DateTimeField(null=True, blank=True, db_index=True)
+    will_renew = models.BooleanField(default=False)
+    subscription_store = models.CharField(max_length=16, blank=True)
     trial_ends_at = models.DateTimeField(null=True, blank=True)
     ai_credits_used = models.PositiveIntegerField(default=0)
     ai_credits_period_start = models.DateTimeField(null=True, blank=True)

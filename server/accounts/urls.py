@@ -6,5 +6,6 @@ urlpatterns = [
     path("auth/code", views.SendCodeView.as_view()),
     path("auth/verify", views.VerifyCodeView.as_view()),
     path("auth/logout", views.LogoutView.as_view()),
+    path("auth/logout-others", views.LogoutOthersView.as_view()),
     path("me", views.MeView.as_view()),
 ]

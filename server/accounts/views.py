@@ -4,6 +4,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.deletion import delete_account
 from accounts.models import DeviceToken
 from accounts.serializers import (
     SendCodeSerializer,
@@ -41,6 +42,13 @@ class LogoutView(AuthenticatedView):
         return Response(status=204)
 
 
+class LogoutOthersView(AuthenticatedView):
+    @extend_schema(operation_id="logOutOtherDevices", request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        self.user.tokens.exclude(pk=cast(DeviceToken, request.auth).pk).delete()
+        return Response(status=204)
+
+
 class MeView(AuthenticatedView):
     @extend_schema(operation_id="getMe", responses=UserSerializer)
     def get(self, request: Request) -> Response:
@@ -51,3 +59,8 @@ class MeView(AuthenticatedView):
         self.user.display_name = validate_data(UpdateUserSerializer, request.data)["display_name"]
         self.user.save(update_fields=["display_name"])
         return Response(UserSerializer(self.user).data)
+
+    @extend_schema(operation_id="deleteMe", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_account(user=self.user)
+        return Response(status=204)

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing import views
+
+urlpatterns = [
+    path("billing/purchases", views.PurchaseListView.as_view()),
+    path("billing/apple-notifications", views.AppleNotificationView.as_view()),
+]

@@ -48,3 +48,9 @@ def test_use_extends_the_idle_timeout(client, time_machine):
     client.get("/me")
     time_machine.shift(timedelta(days=89))
     assert client.get("/me").status_code == 200
+
+
+def test_logout_others_keeps_only_this_device_session(client):
+    other_device = SchemaCheckingClient(token=create_token(user=client.user))
+    client.post("/auth/logout-others")
+    assert (client.get("/me").status_code, other_device.get("/me").status_code) == (200, 401)
