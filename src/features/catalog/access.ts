@@ -9,19 +9,23 @@ export function getPlanRank(planId: PlanId): number {
   return PLAN_IDS.indexOf(planId);
 }
 
+function isLapsed(renewsAt: string, now: Date): boolean {
+  return now.getTime() > Date.parse(renewsAt) + OFFLINE_GRACE_MS;
+}
+
 /** Returns the plan that the cached `user` still holds at `now`, which may be long after the last request. */
 export function computeEffectivePlanId(user: User | null, now: Date): PlanId {
   if (!user) {
     return 'free';
   }
-  // Only a family can raise the plan to Premium; a raise to Pro comes from the trial.
-  const paidPlanId =
-    user.effectivePlanId === 'premium' ? 'premium' : user.planId;
-  const isLapsed =
-    user.renewsAt !== null &&
-    now.getTime() > Date.parse(user.renewsAt) + OFFLINE_GRACE_MS;
-  const trialRank = countTrialDaysLeft(user, now) > 0 ? getPlanRank('pro') : 0;
-  return PLAN_IDS[Math.max(isLapsed ? 0 : getPlanRank(paidPlanId), trialRank)];
+  const planIds: PlanId[] = [
+    user.renewsAt && isLapsed(user.renewsAt, now) ? 'free' : user.planId,
+    countTrialDaysLeft(user, now) > 0 ? 'pro' : 'free',
+    user.familyRenewsAt && !isLapsed(user.familyRenewsAt, now)
+      ? 'premium'
+      : 'free',
+  ];
+  return PLAN_IDS[Math.max(...planIds.map(getPlanRank))];
 }
 
 export function findMinPlanId(plans: Plan[], miniAppId: string): PlanId {

@@ -1,9 +1,9 @@
 import React, { useState } from 'react';
 import { View } from 'react-native';
+import type { PlanId } from '@/api/types';
 import { Button } from '@/components/Button';
-import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { useGetPricesQuery } from '@/features/billing/prices-api';
 import {
   findMinPlanId,
   getPlanRank,
@@ -11,127 +11,138 @@ import {
 } from '@/features/catalog/access';
 import { useMiniApp } from '@/features/catalog/catalog-context';
 import type { MiniAppManifest } from '@/features/catalog/manifest';
-import { MiniAppIcon } from '@/features/catalog/MiniAppIcon';
+import { useTrialDaysLeft } from '@/features/catalog/PlanBadge';
 import { selectPlans } from '@/features/catalog/plans-slice';
-import {
-  type RootScreenProps,
-  useRootNavigation,
-} from '@/features/catalog/routes';
+import type { RootScreenProps } from '@/features/catalog/routes';
 import { useEffectivePlanId } from '@/features/catalog/use-access';
-import { useSession } from '@/features/session/session-slice';
-import { countTrialDaysLeft } from '@/features/session/user';
-import { useFormatters, useLanguage } from '@/i18n/translations';
-import { toCalendarDate } from '@/lib/dates';
-import { useServices } from '@/services/services-context';
+import { useRequireSignIn } from '@/features/session/use-require-sign-in';
+import { useIsOnline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/store';
 import { ExportOffer } from './components/ExportOffer';
+import { PaymentSheet } from './components/PaymentSheet';
 import { PlanCard } from './components/PlanCard';
+import { PurchaseNotice } from './components/PurchaseNotice';
+import { usePurchase } from './hooks/use-purchase';
 import { useTranslate } from './locales';
-
-function usePaywallMessage(isQuota: boolean): string | undefined {
-  const t = useTranslate();
-  const { clock } = useServices();
-  const { formatDate } = useFormatters();
-  const { user } = useSession();
-  const formatInstant = (instant: string): string =>
-    formatDate(toCalendarDate(new Date(instant)), 'long');
-  if (!user) {
-    return t('trialOffer');
-  }
-  if (isQuota) {
-    return t('quotaMessage', {
-      limit: user.monthlyAiCredits ?? 0,
-      date: formatInstant(user.aiCreditsResetAt),
-    });
-  }
-  if (user.trialEndsAt && user.planId === 'free') {
-    const isRunning = countTrialDaysLeft(user, clock.getNow()) > 0;
-    return t(isRunning ? 'trialRunning' : 'trialEnded', {
-      date: formatInstant(user.trialEndsAt),
-    });
-  }
-  return undefined;
-}
+import { PaywallFooter } from './sections/PaywallFooter';
+import { PaywallHeader } from './sections/PaywallHeader';
+import { PlanFeatures } from './sections/PlanFeatures';
 
 interface PaywallProps {
   miniApp?: MiniAppManifest;
   isQuota?: boolean;
+  initialPlanId?: PlanId;
+  /** The server has confirmed a purchase or a restore. */
+  onConfirmed?(): void;
 }
 
 /** Also shown in place of a locked mini-app, which appears as soon as the plan includes it. */
 export function Paywall({
   miniApp,
   isQuota = false,
+  initialPlanId,
+  onConfirmed,
 }: PaywallProps): React.JSX.Element {
   const t = useTranslate();
-  const language = useLanguage();
-  const navigation = useRootNavigation();
-  const { user } = useSession();
+  const isOnline = useIsOnline();
+  const requireSignIn = useRequireSignIn();
   const plans = useAppSelector(selectPlans);
+  const pricesQuery = useGetPricesQuery(undefined, { skip: !isOnline });
+  const purchase = usePurchase(onConfirmed);
   const nextPlanId =
     PLAN_IDS[getPlanRank(useEffectivePlanId()) + 1] ?? 'premium';
+  const suggestedPlanId =
+    useTrialDaysLeft() > 0 && !isQuota ? 'pro' : nextPlanId;
+  const lockedMiniApp = isQuota ? undefined : miniApp;
   const unlockingPlanId =
-    miniApp && !isQuota ? findMinPlanId(plans, miniApp.id) : undefined;
+    lockedMiniApp && findMinPlanId(plans, lockedMiniApp.id);
   const [selectedPlanId, setSelectedPlanId] = useState(
-    unlockingPlanId ?? nextPlanId,
+    initialPlanId ?? unlockingPlanId ?? suggestedPlanId,
   );
-  const message = usePaywallMessage(isQuota);
-  const title = miniApp
-    ? t('unlock', { name: miniApp.name[language] })
-    : t('title');
+  const selectedPlan = plans.find(plan => plan.id === selectedPlanId)!;
+  const price =
+    selectedPlanId === 'free' ? undefined : pricesQuery.data?.[selectedPlanId];
+  const isPriceMissing =
+    selectedPlanId !== 'free' && !price && !pricesQuery.isFetching;
+  const reloadPrices = isPriceMissing ? pricesQuery.refetch : undefined;
 
   return (
-    <Screen
-      leading="close"
-      footer={
-        user ? undefined : (
-          <Button
-            label={t('startTrial')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        )
-      }
-    >
-      <View className="items-center gap-1.5 pb-2">
-        <View className="mb-2">
-          {miniApp ? (
-            <MiniAppIcon miniApp={miniApp} size={76} />
-          ) : (
-            <Logo size={64} />
-          )}
-        </View>
-        <Text role="heading" variant="subtitle" className="text-center">
-          {isQuota ? t('quotaTitle') : title}
-        </Text>
-        {!!message && (
-          <Text tone="muted" className="text-center">
-            {message}
-          </Text>
-        )}
+    <View className="flex-1">
+      <View className="flex-1" aria-hidden={purchase.isSheetOpen}>
+        <Screen
+          leading="close"
+          actions={
+            <Button
+              variant="plain"
+              label={t('restore')}
+              isBusy={purchase.isRestoring}
+              isDisabled={!isOnline}
+              onPress={() => requireSignIn(purchase.restorePlan)}
+            />
+          }
+          footer={
+            <>
+              <PurchaseNotice
+                status={
+                  purchase.status ??
+                  (isPriceMissing ? 'storeUnavailable' : null)
+                }
+                onRetry={
+                  purchase.status === 'unconfirmed'
+                    ? purchase.restorePlan
+                    : reloadPrices
+                }
+              />
+              <PaywallFooter
+                planId={selectedPlanId}
+                canBuy={isOnline && !!price}
+                onContinue={() => requireSignIn(purchase.openSheet)}
+              />
+            </>
+          }
+        >
+          <PaywallHeader miniApp={miniApp} isQuota={isQuota} />
+          <View role="radiogroup" aria-label={t('title')} className="gap-2.5">
+            {plans.map(plan => (
+              <PlanCard
+                key={plan.id}
+                plan={plan}
+                prices={pricesQuery.data}
+                isLoadingPrices={pricesQuery.isFetching}
+                isSelected={plan.id === selectedPlanId}
+                isUnlocking={plan.id === unlockingPlanId}
+                onSelect={() => setSelectedPlanId(plan.id)}
+              />
+            ))}
+          </View>
+          <PlanFeatures plan={selectedPlan} />
+          {lockedMiniApp && <ExportOffer miniApp={lockedMiniApp} />}
+        </Screen>
       </View>
-      <View role="radiogroup" aria-label={t('title')} className="gap-3">
-        {plans.map(plan => (
-          <PlanCard
-            key={plan.id}
-            plan={plan}
-            isSelected={plan.id === selectedPlanId}
-            isUnlocking={plan.id === unlockingPlanId}
-            onSelect={() => setSelectedPlanId(plan.id)}
-          />
-        ))}
-      </View>
-      {miniApp && !isQuota && <ExportOffer miniApp={miniApp} />}
-    </Screen>
+      {purchase.isSheetOpen && selectedPlanId !== 'free' && price && (
+        <PaymentSheet
+          plan={selectedPlan}
+          price={price}
+          lockedMiniApp={lockedMiniApp}
+          isBusy={purchase.isBuying}
+          onConfirm={() => purchase.buyPlan(selectedPlanId)}
+          onClose={purchase.closeSheet}
+        />
+      )}
+    </View>
   );
 }
 
 export function PaywallScreen({
   route,
+  navigation,
 }: RootScreenProps<'Paywall'>): React.JSX.Element {
   return (
     <Paywall
       miniApp={useMiniApp(route.params?.miniAppId)}
       isQuota={route.params?.reason === 'quota'}
+      initialPlanId={route.params?.planId}
+      onConfirmed={() => navigation.isFocused() && navigation.goBack()}
     />
   );
 }

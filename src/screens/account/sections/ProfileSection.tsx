@@ -1,0 +1,58 @@
+import React, { useState } from 'react';
+import type { User } from '@/api/types';
+import { Avatar } from '@/components/Avatar';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { PlanBadge } from '@/features/catalog/PlanBadge';
+import { updateDisplayName } from '@/features/session/account-thunks';
+import { getUserName } from '@/features/session/user';
+import { useCommonTranslate } from '@/i18n/common';
+import { useAppDispatch } from '@/store/store';
+import { TextPromptSheet } from '../components/TextPromptSheet';
+import { useTranslate } from '../locales';
+
+interface ProfileSectionProps {
+  user: User;
+}
+
+export function ProfileSection({
+  user,
+}: ProfileSectionProps): React.JSX.Element {
+  const t = useTranslate();
+  const tCommon = useCommonTranslate();
+  const dispatch = useAppDispatch();
+  const [isEditing, setIsEditing] = useState(false);
+  const name = getUserName(user);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={name} size={52} />}
+          title={name}
+          subtitle={user.email}
+          trailing={<PlanBadge />}
+        />
+        <ListRow
+          title={t('editName')}
+          hasChevron
+          onPress={() => setIsEditing(true)}
+        />
+      </RowGroup>
+      <TextPromptSheet
+        title={t('editName')}
+        message={t('nameMessage')}
+        label={t('name')}
+        submitLabel={tCommon('save')}
+        initialText={user.displayName}
+        inputProps={{
+          maxLength: 80,
+          autoComplete: 'name',
+          autoCapitalize: 'words',
+        }}
+        isOpen={isEditing}
+        onSubmit={text => dispatch(updateDisplayName(text))}
+        onClose={() => setIsEditing(false)}
+      />
+    </>
+  );
+}
