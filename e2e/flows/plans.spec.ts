@@ -9,16 +9,11 @@ import {
   openApp,
   test,
 } from '../helpers';
+import { sendInvite } from '../family-helpers';
 
 async function buySelectedPlan(page: Page): Promise<void> {
   await getButton(page, /^Continue with/).click();
   await getButton(page, /^Subscribe for/).click();
-}
-
-async function sendInvite(page: Page, email: string): Promise<void> {
-  await getButton(page, /^Invite by email/).click();
-  await getField(page, 'Email').fill(email);
-  await getButton(page, 'Send invite').click();
 }
 
 test('acceptance 9: a Premium owner with 5 members cannot invite a sixth', async ({
@@ -41,7 +36,7 @@ test('buying more credits returns to the form with its text', async ({
   page,
 }) => {
   await openApp(page, '/apps/email-composer', { account: 'free-exhausted' });
-  const instructions = page.getByRole('textbox').first();
+  const instructions = getField(page, 'What should it say?');
   await instructions.fill('Ask for Friday off');
   await getButton(page, 'Generate').click();
   await buySelectedPlan(page);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { FakeOutcome } from '../../dev/stand-ins/fake-billing';
-import { createEmail, getButton, getField, getText, openApp } from '../helpers';
+import { createEmail, getButton, getText, openApp } from '../helpers';
+import { sendInvite } from '../family-helpers';
 import { defineScene } from './define-scene';
 
 const LOCKED_TOOL = { path: '/apps/contract-analyzer', account: 'free' };
@@ -16,12 +17,6 @@ async function attemptPurchase(
   );
   await getButton(page, 'Continue with Pro').click();
   await getButton(page, /^Subscribe for/).click();
-}
-
-async function sendInvite(page: Page, email: string): Promise<void> {
-  await getButton(page, /^Invite by email/).click();
-  await getField(page, 'Email').fill(email);
-  await getButton(page, 'Send invite').click();
 }
 
 defineScene('plans-paywall', LOCKED_TOOL);

@@ -1,6 +1,7 @@
 """Reads and acknowledges subscriptions through the Google Play Developer API."""
 
 import json
+import logging
 from datetime import datetime
 from functools import cache, partial
 from typing import Any
@@ -21,6 +22,8 @@ from billing.reports import (
 )
 from core.errors import ApiError
 from core.http import Deadline, UpstreamError, fetch_bytes
+
+logger = logging.getLogger(__name__)
 
 STORE = "google"
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -62,6 +65,14 @@ def call_play(method: str, path: str, **options: Any) -> bytes:
         raise ApiError(503, "provider_error", f"Google Play failed: {error}") from error
 
 
+def acknowledge_purchase(product_id: str, token_path: str) -> None:
+    """A failure does not withhold a paid plan: the next scheduled read tries again."""
+    try:
+        call_play("POST", f"subscriptions/{product_id}/{token_path}:acknowledge", json={})
+    except ApiError as error:
+        logger.warning("A purchase of %s was not acknowledged: %s", product_id, error)
+
+
 def verify_purchase_token(token: str) -> SubscriptionReport:
     """Also acknowledges a paid purchase, which Play would otherwise refund after three days."""
     if len(token) > 1024 or not token.strip("."):
@@ -78,9 +89,7 @@ def verify_purchase_token(token: str) -> SubscriptionReport:
     plan_id = get_product_plan_id(line_item["productId"])
     is_granted = purchase["subscriptionState"] in GRANTING_STATES
     if is_granted and purchase["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_PENDING":
-        call_play(
-            "POST", f"subscriptions/{line_item['productId']}/{token_path}:acknowledge", json={}
-        )
+        acknowledge_purchase(line_item["productId"], token_path)
 
     return SubscriptionReport(
         store=STORE,

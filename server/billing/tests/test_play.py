@@ -156,3 +156,16 @@ def test_outage_keeps_the_plan(client, provider, time_machine):
 def test_refused_service_account_answers_503(client, provider):
     provider.scripted_replies.append(play.build_json_reply({"error": "invalid_grant"}, 400))
     assert submit_token(client).status_code == 503
+
+
+def test_failed_acknowledgement_still_grants_the_plan(client, provider):
+    purchase = set_purchase(client.user)
+    provider.scripted_replies.extend(
+        [
+            play.create_access_token(None),
+            play.build_json_reply(purchase),
+            play.build_error_reply(409, "Conflict"),
+        ]
+    )
+    submit_token(client)
+    assert get_plan_id(client) == "pro"

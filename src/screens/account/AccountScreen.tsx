@@ -28,10 +28,10 @@ function AccountSections({
   user: User;
   canRequest: boolean;
 }): React.JSX.Element {
-  const familyQuery = useGetFamilyQuery(
-    { userId: user.id, planId: user.planId, hasInvite: user.hasFamilyInvite },
-    { skip: !canRequest, refetchOnMountOrArgChange: true },
-  );
+  const familyQuery = useGetFamilyQuery(user, {
+    skip: !canRequest,
+    refetchOnMountOrArgChange: true,
+  });
   const family = familyQuery.data;
   return (
     <>

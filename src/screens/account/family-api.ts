@@ -1,4 +1,4 @@
-import type { Schemas } from '@/api/types';
+import type { Schemas, User } from '@/api/types';
 import { baseApi } from '@/store/base-api';
 
 export type Family = Schemas['Family'];
@@ -11,11 +11,8 @@ export const {
   useRemoveMemberMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['Family'] }).injectEndpoints({
   endpoints: build => ({
-    /** The argument is only the cache key, so that no other account or plan sees this result. */
-    getFamily: build.query<
-      Family,
-      { userId: string; planId: string; hasInvite: boolean }
-    >({
+    /** The user is only the cache key: another account, or a change to this one, loads it again. */
+    getFamily: build.query<Family, User>({
       query:
         () =>
         async ({ http }) =>

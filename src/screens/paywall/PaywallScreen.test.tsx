@@ -6,6 +6,11 @@ import {
   renderApp,
 } from '../../../dev/testing/render-app';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
 const USER = createTestUser();
 
 /** The server grants the plan of each submitted proof. */

@@ -15,6 +15,7 @@ import { useTrialDaysLeft } from '@/features/catalog/PlanBadge';
 import { selectPlans } from '@/features/catalog/plans-slice';
 import type { RootScreenProps } from '@/features/catalog/routes';
 import { useEffectivePlanId } from '@/features/catalog/use-access';
+import { useSession } from '@/features/session/session-slice';
 import { useRequireSignIn } from '@/features/session/use-require-sign-in';
 import { useIsOnline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/store';
@@ -51,8 +52,10 @@ export function Paywall({
   const purchase = usePurchase(onConfirmed);
   const nextPlanId =
     PLAN_IDS[getPlanRank(useEffectivePlanId()) + 1] ?? 'premium';
+  const isGuest = !useSession().user;
+  const isOnTrial = useTrialDaysLeft() > 0;
   const suggestedPlanId =
-    useTrialDaysLeft() > 0 && !isQuota ? 'pro' : nextPlanId;
+    isGuest || (isOnTrial && !isQuota) ? 'pro' : nextPlanId;
   const lockedMiniApp = isQuota ? undefined : miniApp;
   const unlockingPlanId =
     lockedMiniApp && findMinPlanId(plans, lockedMiniApp.id);

@@ -10,7 +10,7 @@ export const de: typeof en = {
   nameMessage: 'Deine Familie sieht diesen Namen.',
   plan: 'Tarif',
   trialEnds: 'Test endet',
-  renews: '{{plan}} verlängert sich',
+  renews: 'Verlängerung {{plan}}',
   ends: '{{plan}} endet',
   creditsUsed: 'Genutzte KI-Credits',
   creditsReset: 'Neu ab {{date}}',

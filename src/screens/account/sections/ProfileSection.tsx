@@ -1,8 +1,10 @@
 import React, { useState } from 'react';
+import { View } from 'react-native';
 import type { User } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { PlanBadge } from '@/features/catalog/PlanBadge';
 import { updateDisplayName } from '@/features/session/account-thunks';
 import { getUserName } from '@/features/session/user';
@@ -26,12 +28,20 @@ export function ProfileSection({
   return (
     <>
       <RowGroup>
-        <ListRow
-          leading={<Avatar name={name} size={52} />}
-          title={name}
-          subtitle={user.email}
-          trailing={<PlanBadge />}
-        />
+        <View className="flex-row items-center gap-3 p-4">
+          <Avatar name={name} size={52} />
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row items-center justify-between gap-2">
+              <Text variant="header" numberOfLines={1} className="shrink">
+                {name}
+              </Text>
+              <PlanBadge />
+            </View>
+            <Text variant="secondary" tone="muted">
+              {user.email}
+            </Text>
+          </View>
+        </View>
         <ListRow
           title={t('editName')}
           hasChevron
