@@ -1,5 +1,6 @@
 /** @jsxImportSource react */
 import React, { useEffect, useState } from 'react';
+import { FAKE_OUTCOMES, type FakeOutcome } from '../stand-ins/fake-billing';
 import type { PreviewServices } from './create-preview-services';
 import type { PreviewParameters } from './parameters';
 
@@ -73,6 +74,21 @@ export function Panel({ services, parameters }: PanelProps): React.JSX.Element {
           onChange={event => services.network.setOnline(!event.target.checked)}
         />
       </label>
+      <label>
+        purchase
+        <select
+          onChange={event =>
+            (services.billing.outcome = event.target.value as FakeOutcome)
+          }
+        >
+          {FAKE_OUTCOMES.map(outcome => (
+            <option key={outcome}>{outcome}</option>
+          ))}
+        </select>
+      </label>
+      <button onClick={() => services.billing.approvePendingPurchase()}>
+        Approve the pending purchase
+      </button>
       <h2>Inbox</h2>
       {messages.length === 0 && <p>Sign-in codes appear here.</p>}
       {messages.slice(0, 5).map((message, index) => (

@@ -3,6 +3,7 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import type { Services } from '@/services/services';
 import { version } from '../../package.json';
+import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -19,6 +20,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
 export interface PreviewServices extends Services {
+  billing: FakeBilling;
   clock: FakeClock;
   network: FakeNetwork;
   notifications: FakeNotifications;
@@ -57,6 +59,7 @@ export function createPreviewServices(
       termsUrl: `${location.origin}/terms`,
       privacyUrl: `${location.origin}/privacy`,
     },
+    billing: new FakeBilling(new FakeKeyValueStore(localStorage)),
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: text => navigator.clipboard.writeText(text),

@@ -5,6 +5,7 @@ import initSqlJs from 'sql.js';
 import { openDatabase } from '@/db/open-database';
 import { toCalendarDate } from '@/lib/dates';
 import { AppError } from '@/lib/errors';
+import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -80,6 +81,7 @@ export function createTestServices() {
       termsUrl: 'https://sundry.test/terms',
       privacyUrl: 'https://sundry.test/privacy',
     },
+    billing: new FakeBilling(new FakeKeyValueStore(storage)),
     clipboard,
     clock,
     crashReporter: { reportError: jest.fn(error => console.error(error)) },

@@ -129,6 +129,9 @@ CELERY_BEAT_SCHEDULE = {
         "ai.tasks.erase_expired_jobs_task": timedelta(minutes=30),
         "files.tasks.delete_expired_files_task": timedelta(minutes=30),
         "accounts.tasks.delete_expired_credentials_task": timedelta(hours=1),
+        "billing.tasks.expire_subscriptions_task": timedelta(minutes=5),
+        "billing.tasks.schedule_play_refreshes_task": timedelta(minutes=15),
+        "families.tasks.delete_expired_invites_task": timedelta(hours=1),
         "core.tasks.delete_expired_counters_task": timedelta(hours=1),
     }.items()
 }
@@ -167,6 +170,18 @@ CHAT_PROVIDER = ProviderSettings.read_environment(env, "CHAT")
 CHAT_MAX_INPUT_CHARACTERS = env.int("CHAT_MAX_INPUT_CHARACTERS", default=60_000)
 CHAT_MAX_OUTPUT_TOKENS = env.int("CHAT_MAX_OUTPUT_TOKENS", default=4096)
 AI_JOB_TIMEOUT = timedelta(seconds=60)
+
+# Stores. Purchases of a store that is not configured get a 503.
+PURCHASE_VERIFIERS = {
+    "apple": "billing.apple.verify_transaction",
+    "google": "billing.play.verify_purchase_token",
+}
+STORE_BUNDLE_ID = env.str("STORE_BUNDLE_ID", default="app.sundry")
+ACCEPT_TEST_PURCHASES = env.bool("ACCEPT_TEST_PURCHASES", default=False)
+APPLE_ROOT_CERTIFICATE_PATH = env.str("APPLE_ROOT_CERTIFICATE_PATH", default="")
+APPLE_APP_ID = env.int("APPLE_APP_ID", default=None)
+PLAY_API_URL = env.str("PLAY_API_URL", default="").rstrip("/")
+PLAY_SERVICE_ACCOUNT_PATH = env.str("PLAY_SERVICE_ACCOUNT_PATH", default="")
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],

@@ -8,6 +8,7 @@ from config.settings import *  # noqa: E402, F403
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]  # noqa: F405
 ROOT_URLCONF = "dev.urls"
+PURCHASE_VERIFIERS = {**PURCHASE_VERIFIERS, "dev": "dev.purchases.verify_fake_purchase"}  # noqa: F405
 
 SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0

@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const TINT_CLASSES = {
   muted: 'bg-fill',
-  warning: 'bg-warning/15',
+  warning: 'bg-warning/10',
   danger: 'bg-danger/10',
 };
 

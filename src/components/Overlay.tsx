@@ -21,12 +21,14 @@ export function Overlay({
   isOpen,
   onClose,
   onDismiss,
+  label,
   children,
-}: OverlayProps): React.JSX.Element {
+}: OverlayProps & { label?: string }): React.JSX.Element {
   const t = useCommonTranslate();
   const scheme = useThemeScheme();
   return (
     <Modal
+      aria-label={label}
       visible={isOpen}
       transparent
       animationType="fade"

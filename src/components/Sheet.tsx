@@ -16,7 +16,7 @@ export function Sheet({
 }: SheetProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
   return (
-    <Overlay {...overlayProps}>
+    <Overlay label={title} {...overlayProps}>
       <View
         className="max-h-[88%] rounded-t-3xl bg-background"
         style={{ paddingBottom: insets.bottom }}

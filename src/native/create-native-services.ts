@@ -7,6 +7,7 @@ import { getCurrencies, getLocales } from 'react-native-localize';
 import type { AppConfig } from '@/services/app-config';
 import type { Services } from '@/services/services';
 import { readAppConfig } from './app-config';
+import { billing } from './billing';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { filePicker } from './file-picker';
@@ -31,6 +32,7 @@ export function createNativeServices(
   removeTemporaryFiles().catch(crashReporter.reportError);
   return {
     config,
+    billing,
     clipboard: {
       readText: () => Clipboard.getString(),
       writeText: async text => Clipboard.setString(text),

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useEntitlementSync } from '@/features/billing/use-entitlement-sync';
 import { refreshPlans } from '@/features/catalog/plans-slice';
 import { useRootNavigation } from '@/features/catalog/routes';
 import { useReminderScheduler } from '@/features/reminders/use-reminder-scheduler';
@@ -16,6 +17,7 @@ export function BackgroundWork(): null {
   const isOnline = useIsOnline();
 
   useReminderScheduler();
+  useEntitlementSync();
 
   useEffect(
     () => network.subscribeToConnectivity(value => dispatch(setOnline(value))),

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PlanId } from '@/api/types';
 
 export type RootRoutes = {
   SignIn: undefined;
@@ -12,7 +13,9 @@ export type RootRoutes = {
   Favorites: undefined;
   Today: undefined;
   MiniApp: { id: string; recordId?: string };
-  Paywall: { miniAppId?: string; reason?: 'quota' } | undefined;
+  Paywall:
+    | { miniAppId?: string; reason?: 'quota'; planId?: PlanId }
+    | undefined;
   Account: undefined;
   Settings: undefined;
   History: { miniAppId?: string } | undefined;

@@ -1,4 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Users from 'lucide-react-native/icons/users';
 import React from 'react';
 import { Banner, OfflineBanner } from '@/components/Banner';
 import { useTrialDaysLeft } from '@/features/catalog/PlanBadge';
@@ -15,7 +16,7 @@ export function HomeNotices(): React.JSX.Element {
   const tCommon = useCommonTranslate();
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
-  const { status } = useSession();
+  const { status, user } = useSession();
   const trialDaysLeft = useTrialDaysLeft();
   return (
     <>
@@ -27,6 +28,16 @@ export function HomeNotices(): React.JSX.Element {
           action={{
             label: tCommon('signIn'),
             onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      )}
+      {user?.hasFamilyInvite && (
+        <Banner
+          icon={Users}
+          message={t('familyInvite')}
+          action={{
+            label: t('viewInvite'),
+            onPress: () => navigation.navigate('Account'),
           }}
         />
       )}
