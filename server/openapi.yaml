@@ -118,6 +118,22 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /auth/logout-others:
+    post:
+      operationId: logOutOtherDevices
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/verify:
     post:
       operationId: verifyCode
@@ -136,6 +152,48 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /billing/apple-notifications:
+    post:
+      operationId: receiveAppleNotification
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleNotificationRequest'
+        required: true
+      responses:
+        '200':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /billing/purchases:
+    post:
+      operationId: submitPurchase
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -165,6 +223,121 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /family:
+    get:
+      operationId: getFamily
+      tags:
+      - family
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Family'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /family/invites:
+    post:
+      operationId: createInvite
+      tags:
+      - family
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateInviteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /family/invites/{id}:
+    delete:
+      operationId: deleteInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /family/invites/{id}/accept:
+    post:
+      operationId: acceptInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /family/members/{id}:
+    delete:
+      operationId: removeMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - family
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -287,6 +460,21 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /plans:
     get:
       operationId: listPlans
@@ -350,6 +538,15 @@ components:
           travel-planner: '#/components/schemas/TravelPlannerJob'
           video-script-writer: '#/components/schemas/VideoScriptWriterJob'
           workout-planner: '#/components/schemas/WorkoutPlannerJob'
+    AppleNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 65536
+      required:
+      - signedPayload
     AssetShare:
       properties:
         assetClass:
@@ -1245,6 +1442,16 @@ components:
           travel-planner: '#/components/schemas/TravelPlannerCreateJobRequest'
           video-script-writer: '#/components/schemas/VideoScriptWriterCreateJobRequest'
           workout-planner: '#/components/schemas/WorkoutPlannerCreateJobRequest'
+    CreateInviteRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     DocumentBlock:
       properties:
         type:
@@ -1504,6 +1711,65 @@ components:
       - tip
       title: Exercise
       type: object
+    Family:
+      type: object
+      properties:
+        id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: Null when the user has no family.
+        ownerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        isActive:
+          type: boolean
+          description: Whether the owner's plan is being shared.
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyMember'
+          description: The owner is first.
+        invites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+          description: Empty except for the owner.
+        receivedInvites:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvite'
+      required:
+      - id
+      - invites
+      - isActive
+      - memberIds
+      - members
+      - ownerId
+      - receivedInvites
+    FamilyMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+      required:
+      - displayName
+      - email
+      - id
     Health:
       type: object
       properties:
@@ -1948,6 +2214,34 @@ components:
       - projection
       title: InvestmentAdvisorResult
       type: object
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        status:
+          enum:
+          - pending
+          - accepted
+          - expired
+          type: string
+          description: |-
+            * `pending` - pending
+            * `accepted` - accepted
+            * `expired` - expired
+          x-spec-enum-id: 6aa9f1cfa72e215a
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - expiresAt
+      - id
+      - status
     LogoMakerCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.
@@ -2665,6 +2959,37 @@ components:
       - valueMinor
       title: ProjectedYear
       type: object
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          type: string
+          minLength: 1
+          description: '`apple` or `google`.'
+          maxLength: 16
+        proof:
+          type: string
+          minLength: 1
+          description: Apple's signed transaction, or Play's purchase token.
+          maxLength: 65536
+      required:
+      - proof
+      - store
+    ReceivedInvite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/FamilyMember'
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - owner
     RenderDocumentRequest:
       type: object
       properties:
@@ -3884,6 +4209,7 @@ components:
             * `pro` - pro
             * `premium` - premium
           x-spec-enum-id: 53945ad72f55738b
+          readOnly: true
         effectivePlanId:
           enum:
           - free
@@ -3903,6 +4229,11 @@ components:
           - string
           - 'null'
           format: date-time
+        willRenew:
+          type: boolean
+        subscriptionStore:
+          type: string
+          description: '`apple`, `google`, or empty.'
         trialEndsAt:
           type:
           - string
@@ -3913,6 +4244,18 @@ components:
           - string
           - 'null'
           format: uuid
+          readOnly: true
+        familyRenewsAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: The end of the family owner's paid period, while that plan
+            is shared.
+          readOnly: true
+        hasFamilyInvite:
+          type: boolean
+          readOnly: true
         monthlyAiCredits:
           type:
           - integer
@@ -3941,11 +4284,15 @@ components:
       - effectivePlanId
       - email
       - familyId
+      - familyRenewsAt
+      - hasFamilyInvite
       - id
       - monthlyAiCredits
       - planId
       - renewsAt
+      - subscriptionStore
       - trialEndsAt
+      - willRenew
     VerifyCodeRequest:
       type: object
       properties:

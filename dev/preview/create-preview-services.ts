@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { version } from '../../package.json';
 import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
+import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -26,6 +27,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
 export interface PreviewServices extends Services {
+  billing: FakeBilling;
   clock: FakeClock;
   network: FakeNetwork;
   notifications: FakeNotifications;
@@ -67,6 +69,7 @@ export function createPreviewServices(
       termsUrl: `${location.origin}/terms`,
       privacyUrl: `${location.origin}/privacy`,
     },
+    billing: new FakeBilling(new FakeKeyValueStore(localStorage)),
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: text => navigator.clipboard.writeText(text),

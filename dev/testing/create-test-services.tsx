@@ -10,6 +10,7 @@ import {
   FakeSpeechRecognizer,
   FakeSpeechSynthesizer,
 } from '../stand-ins/fake-speech';
+import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -114,6 +115,7 @@ export function createTestServices() {
       termsUrl: 'https://sundry.test/terms',
       privacyUrl: 'https://sundry.test/privacy',
     },
+    billing: new FakeBilling(new FakeKeyValueStore(storage)),
     clipboard,
     clock,
     crashReporter: { reportError: jest.fn(error => console.error(error)) },

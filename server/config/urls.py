@@ -8,6 +8,8 @@ urlpatterns = [
     path("", include("documents.urls")),
     path("", include("files.urls")),
     path("", include("ai.urls")),
+    path("", include("billing.urls")),
+    path("", include("families.urls")),
     path("admin/", admin.site.urls),
 ]
 

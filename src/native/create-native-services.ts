@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import { readAppConfig } from './app-config';
 import { clipPlayer } from './clip-player';
 import { codeReader } from './code-reader';
+import { billing } from './billing';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { filePicker } from './file-picker';
@@ -35,6 +36,7 @@ export function createNativeServices(
   removeTemporaryFiles().catch(crashReporter.reportError);
   return {
     config,
+    billing,
     clipboard: {
       readText: () => Clipboard.getString(),
       writeText: async text => Clipboard.setString(text),

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useEntitlementSync } from '@/features/billing/use-entitlement-sync';
 import { refreshPlans } from '@/features/catalog/plans-slice';
 import { useRootNavigation } from '@/features/catalog/routes';
 import { purgeDeletedEntries } from '@/features/history/repository';
@@ -17,6 +18,7 @@ export function BackgroundWork(): null {
   const isOnline = useIsOnline();
 
   useReminderScheduler();
+  useEntitlementSync();
 
   useEffect(() => {
     dispatch((_dispatch, _getState, dependencies) =>

@@ -1,5 +1,6 @@
 /** Everything that the app needs from a device. Each entry point hands in its own set. */
 import type { AppConfig } from './app-config';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { ClipPlayer } from './clip-player';
 import type { Clock } from './clock';
@@ -20,6 +21,7 @@ import type { NativeViews } from './views';
 
 export interface Services {
   config: AppConfig;
+  billing: Billing;
   clipboard: Clipboard;
   clipPlayer: ClipPlayer;
   clock: Clock;
