@@ -78,13 +78,11 @@ export function saveEntry(
       .where(eq(historyEntries.id, entry.id))
       .returning({ id: historyEntries.id });
     if (updatedRows.length === 0) {
-      await transaction
-        .insert(historyEntries)
-        .values({
-          ...entry,
-          ...changes,
-          storedFile: file && { name: file.name, mimeType: file.mimeType },
-        });
+      await transaction.insert(historyEntries).values({
+        ...entry,
+        ...changes,
+        storedFile: file && { name: file.name, mimeType: file.mimeType },
+      });
       if (file) {
         await services.fileSystem.storeFile(
           file,
