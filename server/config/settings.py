@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "plans",
     "files",
     "ai",
+    "market_data",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -164,6 +165,8 @@ HOURLY_JOBS_PER_USER = env.int("HOURLY_JOBS_PER_USER", default=120)
 CHAT_PROVIDER = ProviderSettings.read_environment(env, "CHAT")
 CHAT_MAX_INPUT_CHARACTERS = env.int("CHAT_MAX_INPUT_CHARACTERS", default=60_000)
 CHAT_MAX_OUTPUT_TOKENS = env.int("CHAT_MAX_OUTPUT_TOKENS", default=4096)
+RATES_PROVIDER = ProviderSettings.read_environment(env, "RATES")
+PRICES_PROVIDER = ProviderSettings.read_environment(env, "PRICES")
 AI_JOB_TIMEOUT = timedelta(seconds=60)
 
 REST_FRAMEWORK = {

@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("plans.urls")),
     path("", include("files.urls")),
     path("", include("ai.urls")),
+    path("", include("market_data.urls")),
     path("admin/", admin.site.urls),
 ]
 

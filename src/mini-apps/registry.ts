@@ -5,5 +5,10 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./ai/contract-analyzer/manifest').manifest,
   require('./ai/email-composer/manifest').manifest,
   require('./developer/json-formatter/manifest').manifest,
+  require('./finance/bill-reminders/manifest').manifest,
+  require('./finance/currency-converter/manifest').manifest,
   require('./finance/expense-tracker/manifest').manifest,
+  require('./finance/investment-tracker/manifest').manifest,
+  require('./finance/loan-calculator/manifest').manifest,
+  require('./finance/tip-splitter/manifest').manifest,
 ];
