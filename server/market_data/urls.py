@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from market_data.views import PriceListView, RatesView
+
+urlpatterns = [
+    path("rates", RatesView.as_view()),
+    path("prices", PriceListView.as_view()),
+]
