@@ -1,4 +1,5 @@
 /** Reads numbers as people type them. */
+import memoize from 'lodash-es/memoize';
 
 const GROUP_ONLY_PATTERN = /[\s'’]/g;
 // Western (1,234,567) or Indian (12,34,567) grouping, with `_` for the separator.
@@ -7,8 +8,16 @@ const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}(_\d{2,3})*_\d{3})$/;
 const NON_LATIN_DIGIT_PATTERN = /[٠-٩۰-۹०-९]/g;
 const ZERO_CODE_POINTS = [0x966, 0x6f0, 0x660];
 
-export function getDecimalMark(locale: string): '.' | ',' {
-  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+export type DecimalMark = '.' | ',';
+
+export const getDecimalMark = memoize(
+  (locale: string): DecimalMark =>
+    (1.5).toLocaleString(locale).includes(',') ? ',' : '.',
+);
+
+/** True for a form like "1,234", whose separator could be a decimal mark or a group separator. */
+export function isAmbiguousDecimal(text: string): boolean {
+  return /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
 }
 
 function convertDigit(digit: string): string {
@@ -22,9 +31,9 @@ function findDecimalMarkIndex(text: string, locale: string): number {
   if (index === -1 || text.indexOf(mark) !== index) {
     return -1;
   }
-  // Only a form like "1,234" could be either; the locale decides.
-  const isAmbiguous = /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
-  return isAmbiguous && mark !== getDecimalMark(locale) ? -1 : index;
+  return isAmbiguousDecimal(text) && mark !== getDecimalMark(locale)
+    ? -1
+    : index;
 }
 
 /** Returns unsigned decimal text such as `1234.5`, or null when `input` is not a number. */
@@ -48,4 +57,20 @@ export function parseDecimal(input: string, locale: string): string | null {
   }
   const integer = groups.replace(/_/g, '').replace(/^0+/, '') || '0';
   return fraction ? `${integer}.${fraction}` : integer;
+}
+
+/** Returns the text that a form field shows for editing; parseDecimal reverses it. */
+export function formatDecimalInput(decimal: string, locale: string): string {
+  return decimal.replace('.', getDecimalMark(locale));
+}
+
+/** Groups unsigned decimal text and keeps all of its digits, which Intl.NumberFormat would round. */
+export function formatDecimal(decimal: string, locale: string): string {
+  const [integer, fraction] = decimal.split('.');
+  const groupedInteger = Number.isSafeInteger(Number(integer))
+    ? Number(integer).toLocaleString(locale)
+    : integer;
+  return fraction
+    ? groupedInteger + getDecimalMark(locale) + fraction
+    : groupedInteger;
 }

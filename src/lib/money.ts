@@ -1,7 +1,7 @@
 /** An amount is an integer count of its currency's minor unit. */
 import Big from 'big.js';
 import { data as currencyRecords } from 'currency-codes';
-import { getDecimalMark, parseDecimal } from './decimal';
+import { formatDecimalInput, parseDecimal } from './decimal';
 
 /** Keeps the sum of many amounts exact as a JavaScript number. */
 export const MAX_MINOR_UNITS = 999_999_999_999;
@@ -58,8 +58,28 @@ export function formatAmountInput(
   currency: string,
   locale: string,
 ): string {
-  return toDecimalText(minorUnits, currency).replace(
-    '.',
-    getDecimalMark(locale),
+  return formatDecimalInput(toDecimalText(minorUnits, currency), locale);
+}
+
+/** Splits by the largest remainder method, ties to the lowest index. `weights` are positive integers. */
+export function splitAmount(totalMinor: number, weights: number[]): number[] {
+  const weightSum = BigInt(weights.reduce((sum, weight) => sum + weight, 0));
+  const products = weights.map(weight => BigInt(totalMinor) * BigInt(weight));
+  const shares = products.map(product => Number(product / weightSum));
+  const unallocatedMinor = shares.reduce(
+    (rest, share) => rest - share,
+    totalMinor,
   );
+  products
+    .map((product, index) => ({
+      index,
+      remainder: Number(product % weightSum),
+    }))
+    .sort(
+      (left, right) =>
+        right.remainder - left.remainder || left.index - right.index,
+    )
+    .slice(0, unallocatedMinor)
+    .forEach(({ index }) => shares[index]++);
+  return shares;
 }

@@ -23,6 +23,14 @@ export function validateAmount(text: string, currency: string): string | true {
   );
 }
 
+/** Like validateAmount, but blank text is valid. */
+export function validateOptionalAmount(
+  text: string,
+  currency: string,
+): string | true {
+  return text.trim() === '' || validateAmount(text, currency);
+}
+
 interface AmountFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
