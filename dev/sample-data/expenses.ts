@@ -39,6 +39,7 @@ export const seedExpenses: Seeder = async ({
     return {
       id: `${size}-expense-${index}`,
       amountMinor,
+      ledgerAmountMinor: amountMinor,
       currency,
       category,
       note,

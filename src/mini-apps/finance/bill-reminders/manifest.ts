@@ -6,8 +6,15 @@ export const manifest: MiniAppManifest = {
   category: 'finance',
   icon: Receipt,
   name: { en: 'Bill Reminders', de: 'Rechnungen' },
-  keywords: { en: 'money due payment subscription rent', de: 'geld fällig zahlung abo miete' },
+  keywords: {
+    en: 'money due payment subscription rent',
+    de: 'geld fällig zahlung abo miete',
+  },
   requiresNetwork: false,
   permissions: ['notifications'],
-  loadScreen: async () => (await import('./BillRemindersScreen')).BillRemindersScreen,
+  loadScreen: async () => (await import('./BillStack')).BillStack,
+  loadSearch: async () => (await import('./contributions')).searchBills,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadReminders: async () => (await import('./contributions')).listReminders,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

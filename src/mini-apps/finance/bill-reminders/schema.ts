@@ -17,3 +17,5 @@ export const bills = sqliteTable(
   },
   table => [index('bills_due').on(table.paid, table.dueDate)],
 );
+
+export type Bill = Omit<typeof bills.$inferSelect, 'searchText'>;

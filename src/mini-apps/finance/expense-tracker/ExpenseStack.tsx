@@ -12,6 +12,7 @@ import { BudgetsScreen } from './screens/BudgetsScreen';
 import { CategoriesScreen } from './screens/CategoriesScreen';
 import { ExpenseFormScreen } from './screens/ExpenseFormScreen';
 import { ExpenseListScreen } from './screens/ExpenseListScreen';
+import { ImportScreen } from './screens/ImportScreen';
 import { InsightsScreen } from './screens/InsightsScreen';
 
 const Stack = createNativeStackNavigator<ExpenseRoutes>();
@@ -48,6 +49,7 @@ export function ExpenseStack(): React.JSX.Element {
           options={SLIDE_UP_OPTIONS}
         />
         <Stack.Screen name="ExpenseCategories" component={CategoriesScreen} />
+        <Stack.Screen name="ExpenseImport" component={ImportScreen} />
         <Stack.Screen name="ExpenseInsights" component={InsightsScreen} />
       </Stack.Navigator>
     </LedgerContext.Provider>

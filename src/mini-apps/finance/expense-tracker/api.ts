@@ -9,6 +9,7 @@ export interface MonthSummary {
   month: CalendarMonth;
   spentByCategory: Totals;
   limitByCategory: Totals;
+  pendingCount: number;
 }
 
 const TAGS = ['Expense'] as const;
@@ -64,14 +65,22 @@ export const expenseApi = baseApi
               { month },
             ),
             limitByCategory: await repository.getBudgetLimits(database, month),
+            pendingCount: await repository.countPendingExpenses(
+              database,
+              month,
+            ),
           }),
         providesTags: TAGS,
       }),
       saveExpense: build.mutation<null, Expense>({
         query:
           expense =>
-          ({ database }) =>
-            repository.saveExpense(database, expense),
+          ({ database, services }) =>
+            repository.saveExpense(
+              database,
+              expense,
+              services.localization.getCurrency(),
+            ),
         invalidatesTags: TAGS,
       }),
       deleteExpense: build.mutation<null, Expense>({

@@ -10,6 +10,7 @@ import { getCurrentFormatters } from '@/i18n/translations';
 import { getMonth } from '@/lib/dates';
 import { toDecimalText } from '@/lib/money';
 import { buildCategories, findCategory } from './categories';
+import { EXPORT_HEADER } from './import/statement-layout';
 import { translate } from './locales';
 import {
   getLedger,
@@ -40,10 +41,12 @@ export const searchExpenses: SearchSource = async (context, query, limit) => {
       recordId: expense.id,
       title: expense.note || getCategoryName(expense.category),
       detail: formatRelativeDate(expense.date, context.today),
-      value: getCurrentFormatters().formatMoney(
-        expense.amountMinor,
-        expense.currency,
-      ),
+      value:
+        (expense.amountMinor < 0 ? '+' : '') +
+        getCurrentFormatters().formatMoney(
+          Math.abs(expense.amountMinor),
+          expense.currency,
+        ),
     }),
   );
 };
@@ -85,6 +88,10 @@ export const exportSource: ExportSource = {
         expense.currency,
         getCategoryName(expense.category),
         expense.note,
+        expense.rate ?? '',
+        expense.ledgerAmountMinor === null
+          ? ''
+          : toDecimalText(expense.ledgerAmountMinor, currency),
       ],
     );
     const budgetRows = (await listBudgets(context.database)).map(budget => [
@@ -96,10 +103,7 @@ export const exportSource: ExportSource = {
     return [
       {
         name: 'expenses',
-        rows: [
-          ['Date', 'Amount', 'Currency', 'Category', 'Note'],
-          ...expenseRows,
-        ],
+        rows: [[...EXPORT_HEADER, 'Rate', `In ${currency}`], ...expenseRows],
       },
       ...(budgetRows.length > 0
         ? [

@@ -7,8 +7,8 @@ export const manifest: MiniAppManifest = {
   icon: Wallet,
   name: { en: 'Expense Tracker', de: 'Ausgaben' },
   keywords: {
-    en: 'money budget spending cost receipt',
-    de: 'geld budget haushaltsbuch kosten beleg',
+    en: 'money budget spending cost receipt bank csv import',
+    de: 'geld budget haushaltsbuch kosten beleg bank kontoauszug csv',
   },
   requiresNetwork: false,
   permissions: [],
@@ -17,4 +17,6 @@ export const manifest: MiniAppManifest = {
   loadSearch: async () => (await import('./contributions')).searchExpenses,
   loadToday: async () => (await import('./contributions')).todaySource,
   loadExport: async () => (await import('./contributions')).exportSource,
+  loadBackgroundTask: async () =>
+    (await import('./PendingRatesTask')).PendingRatesTask,
 };

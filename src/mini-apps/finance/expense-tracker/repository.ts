@@ -1,9 +1,12 @@
 import {
   and,
   between,
+  count,
   desc,
   eq,
+  gt,
   inArray,
+  isNull,
   lte,
   or,
   type SQL,
@@ -40,7 +43,7 @@ export interface Ledger {
 /** Totals in minor units. */
 export type Totals = Record<string, number>;
 
-const TOTAL_MINOR = sql<number>`sum(${expenses.amountMinor})`;
+const TOTAL_MINOR = sql<number>`sum(${expenses.ledgerAmountMinor})`;
 
 function listOwnCategories(database: Database): Promise<OwnCategory[]> {
   return database
@@ -124,7 +127,7 @@ async function sumByKey(
   const rows = await database
     .select({ key, totalMinor: TOTAL_MINOR })
     .from(expenses)
-    .where(condition)
+    .where(and(condition, gt(expenses.ledgerAmountMinor, 0)))
     .groupBy(key);
   return Object.fromEntries(rows.map(row => [row.key, row.totalMinor]));
 }
@@ -157,7 +160,24 @@ export function sumExpensesByMonth(
   );
 }
 
-async function pinLedgerCurrency(
+/** Counts the month's expenses that no total includes yet, because their rate is missing. */
+export async function countPendingExpenses(
+  database: Database,
+  month: CalendarMonth,
+): Promise<number> {
+  const [{ pendingCount }] = await database
+    .select({ pendingCount: count() })
+    .from(expenses)
+    .where(
+      and(
+        between(expenses.date, ...getMonthRange(month)),
+        isNull(expenses.ledgerAmountMinor),
+      ),
+    );
+  return pendingCount;
+}
+
+export async function pinLedgerCurrency(
   database: Database,
   currency: string,
 ): Promise<void> {
@@ -167,13 +187,15 @@ async function pinLedgerCurrency(
     .onConflictDoNothing();
 }
 
+/** `deviceCurrency` becomes the ledger's when this is its first amount. */
 export function saveExpense(
   database: Database,
   expense: Expense,
+  deviceCurrency: string,
 ): Promise<void> {
   const row = { ...expense, searchText: foldText(expense.note) };
   return database.transaction(async transaction => {
-    await pinLedgerCurrency(transaction, expense.currency);
+    await pinLedgerCurrency(transaction, deviceCurrency);
     await transaction
       .insert(expenses)
       .values(row)

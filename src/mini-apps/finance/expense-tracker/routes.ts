@@ -7,6 +7,7 @@ export type ExpenseRoutes = {
   /** With an `id`, the form edits that expense; without, the values prefill a new one. */
   ExpenseForm: { expense?: Partial<Expense> };
   ExpenseBudgets: { month: CalendarMonth };
+  ExpenseImport: undefined;
   ExpenseCategories: undefined;
   ExpenseInsights: { month: CalendarMonth };
 };

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -10,19 +11,33 @@ export const expenses = sqliteTable(
   'expenses',
   {
     id: text().primaryKey(),
+    /** Negative for money received, which no total of spending includes. */
     amountMinor: integer().notNull(),
     currency: text().notNull(),
+    /** The amount in the ledger's currency; null until the rate of `date` is known. */
+    ledgerAmountMinor: integer(),
+    /** Units of the ledger's currency for one unit of `currency`, when the two differ. */
+    rate: text(),
     /** The id of a built-in category or of a row in `expense_categories`. */
     category: text().notNull(),
     date: text().notNull(),
     note: text().notNull(),
     searchText: text().notNull(),
     createdAt: integer().notNull(),
+    /** The values that an imported expense arrived with. */
+    importKey: text(),
   },
   table => [
     index('expenses_order').on(table.date, table.createdAt, table.id),
     // Covers every total, so that none reads the table.
-    index('expenses_totals').on(table.date, table.category, table.amountMinor),
+    index('expenses_totals').on(
+      table.date,
+      table.category,
+      table.ledgerAmountMinor,
+    ),
+    index('expenses_pending')
+      .on(table.date, table.currency)
+      .where(sql`ledger_amount_minor is null`),
   ],
 );
 

@@ -6,8 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'finance',
   icon: TrendingUp,
   name: { en: 'Investment Tracker', de: 'Depot' },
-  keywords: { en: 'money stocks crypto portfolio shares', de: 'geld aktien krypto portfolio wertpapiere' },
+  keywords: {
+    en: 'money stocks crypto portfolio shares',
+    de: 'geld aktien krypto portfolio wertpapiere',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./InvestmentTrackerScreen')).InvestmentTrackerScreen,
+  loadScreen: async () => (await import('./InvestmentStack')).InvestmentStack,
+  loadSearch: async () => (await import('./contributions')).searchHoldings,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

@@ -6,8 +6,11 @@ export const manifest: MiniAppManifest = {
   category: 'finance',
   icon: Landmark,
   name: { en: 'Loan Calculator', de: 'Kreditrechner' },
-  keywords: { en: 'money mortgage interest payment amortization', de: 'geld darlehen hypothek zinsen tilgung' },
+  keywords: {
+    en: 'money mortgage interest payment amortization',
+    de: 'geld darlehen hypothek zinsen tilgung',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./LoanCalculatorScreen')).LoanCalculatorScreen,
+  loadScreen: async () => (await import('./LoanStack')).LoanStack,
 };

@@ -83,7 +83,11 @@ export function MonthCard({
   const { currency, categories } = useLedger();
   const isThisYear = month.startsWith(useToday().slice(0, 4));
   const { data: summary } = expenseApi.useGetExpenseMonthSummaryQuery(month);
-  const { spentByCategory = {}, limitByCategory = {} } = summary ?? {};
+  const {
+    spentByCategory = {},
+    limitByCategory = {},
+    pendingCount = 0,
+  } = summary ?? {};
   const budgetedCategories = categories.filter(
     ({ id }) => id in limitByCategory,
   );
@@ -104,6 +108,11 @@ export function MonthCard({
         </View>
         <MonthSwitcher month={month} onChange={onChangeMonth} />
       </View>
+      {pendingCount > 0 && (
+        <Text variant="secondary" tone="warning">
+          {t('pendingRates', { count: pendingCount })}
+        </Text>
+      )}
       {budgetedCategories.map(({ id, name }) => (
         <BudgetBar
           key={id}

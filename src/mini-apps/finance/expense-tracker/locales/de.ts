@@ -13,6 +13,17 @@ export const de: typeof en = {
   category: 'Kategorie',
   date: 'Datum',
   note: 'Notiz',
+  importCsv: 'Von der Bank importieren',
+  noRateYet: 'Noch kein Kurs',
+  pendingRates_one:
+    '1 Eintrag in Fremdwährung zählt erst, wenn sein Kurs da ist.',
+  pendingRates_other:
+    '{{count}} Einträge in Fremdwährung zählen erst, wenn ihre Kurse da sind.',
+  chargedIn: 'Belastet in {{currency}}',
+  chargedHint: 'Leer lassen für den Kurs des Tages',
+  automatic: 'Automatisch',
+  moneyReceived: 'Geldeingang',
+  moneyReceivedHint: 'Zählt nicht als Ausgabe',
   budgets: 'Budgets',
   setBudget: 'Budget festlegen',
   editBudgets: 'Budgets bearbeiten',

@@ -10,6 +10,17 @@ export const en = {
   category: 'Category',
   date: 'Date',
   note: 'Note',
+  importCsv: 'Import from your bank',
+  noRateYet: 'No rate yet',
+  pendingRates_one:
+    "1 entry in another currency isn't counted until its rate arrives.",
+  pendingRates_other:
+    "{{count}} entries in other currencies aren't counted until their rates arrive.",
+  chargedIn: 'Charged in {{currency}}',
+  chargedHint: "Leave empty to use that day's rate",
+  automatic: 'Automatic',
+  moneyReceived: 'Money received',
+  moneyReceivedHint: 'Not counted as spending',
   budgets: 'Budgets',
   setBudget: 'Set a budget',
   editBudgets: 'Edit budgets',

@@ -1,16 +1,15 @@
 import React from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { RowGroup } from '@/components/Card';
 import { ErrorState } from '@/components/EmptyState';
 import { IconCircle } from '@/components/IconCircle';
-import { ListRow } from '@/components/ListRow';
+import { NumberRow } from '@/components/NumberRow';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { TextInput } from '@/components/TextInput';
 import { useFormatters } from '@/i18n/translations';
 import { formatAmountInput, parseAmount } from '@/lib/money';
-import { validateAmount } from '@/templates/tracker/AmountField';
+import { validateOptionalAmount } from '@/templates/tracker/AmountField';
 import { FormScreen } from '@/templates/tracker/FormScreen';
 import { expenseApi, type MonthSummary } from '../api';
 import { useLedger } from '../ledger-context';
@@ -59,33 +58,15 @@ function BudgetsForm({
       </Text>
       <RowGroup>
         {categories.map(({ id, name, icon, color }) => (
-          <Controller
+          <NumberRow
             key={id}
             control={form.control}
             name={id}
-            rules={{
-              validate: text =>
-                text.trim() === '' || validateAmount(text, currency),
-            }}
-            render={({ field, fieldState }) => (
-              <ListRow
-                leading={<IconCircle icon={icon} color={color} />}
-                title={name}
-                subtitle={fieldState.error?.message}
-                subtitleTone="danger"
-                trailing={
-                  <TextInput
-                    ref={field.ref}
-                    aria-label={t('budgetFor', { name })}
-                    placeholder={t('noLimit')}
-                    value={field.value}
-                    onChangeText={field.onChange}
-                    inputMode="decimal"
-                    className="min-h-[44px] w-[120px] rounded-xl bg-background px-3 text-right text-[16px]"
-                  />
-                }
-              />
-            )}
+            leading={<IconCircle icon={icon} color={color} />}
+            title={name}
+            label={t('budgetFor', { name })}
+            placeholder={t('noLimit')}
+            validate={text => validateOptionalAmount(text, currency)}
           />
         ))}
       </RowGroup>

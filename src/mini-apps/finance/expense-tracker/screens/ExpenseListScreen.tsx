@@ -1,4 +1,5 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Search from 'lucide-react-native/icons/search';
 import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
@@ -12,7 +13,6 @@ import { IconButton } from '@/components/IconButton';
 import { IconCircle } from '@/components/IconCircle';
 import { SearchField } from '@/components/SearchField';
 import { SwipeToDeleteRow } from '@/components/SwipeToDeleteRow';
-import { Text } from '@/components/Text';
 import {
   getMiniAppColor,
   useCurrentMiniApp,
@@ -28,6 +28,7 @@ import { TrackerEmptyState } from '@/templates/tracker/TrackerEmptyState';
 import { TrackerList } from '@/templates/tracker/TrackerList';
 import { expenseApi } from '../api';
 import { findCategory } from '../categories';
+import { ExpenseAmount } from '../components/ExpenseAmount';
 import { MonthCard } from '../components/MonthCard';
 import { useDeleteExpense } from '../hooks/use-delete-expense';
 import { useLedger } from '../ledger-context';
@@ -66,6 +67,7 @@ export function ExpenseListScreen({
     navigation.navigate('ExpenseBudgets', { month });
   const openInsights = (): void =>
     navigation.navigate('ExpenseInsights', { month });
+  const openImport = (): void => navigation.navigate('ExpenseImport');
 
   useOnOpen(async ({ recordId, content }) => {
     const expense = recordId
@@ -84,6 +86,7 @@ export function ExpenseListScreen({
       icon: Tags,
       onPress: () => navigation.navigate('ExpenseCategories'),
     },
+    { label: t('importCsv'), icon: FileUp, onPress: openImport },
     exportAction,
   ];
 
@@ -96,6 +99,7 @@ export function ExpenseListScreen({
             label={t('setBudget')}
             onPress={openBudgets}
           />
+          <Button variant="plain" label={t('importCsv')} onPress={openImport} />
         </TrackerEmptyState>
       </MiniAppScreen>
     );
@@ -108,11 +112,7 @@ export function ExpenseListScreen({
         leading={<IconCircle icon={icon} color={color} />}
         title={expense.note || name}
         subtitle={expense.note && name}
-        trailing={
-          <Text weight="semibold" isNumeric>
-            {formatMoney(expense.amountMinor, expense.currency)}
-          </Text>
-        }
+        trailing={<ExpenseAmount {...expense} />}
         onPress={() => openForm(expense)}
         onDelete={() => deleteExpense(expense)}
       />

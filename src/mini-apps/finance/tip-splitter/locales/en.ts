@@ -1,0 +1,15 @@
+export const en = {
+  eachPays: 'Each person pays',
+  youPay: 'You pay',
+  tip: 'Tip',
+  total: 'Total',
+  roundUp: 'Round up the total',
+  split: 'Split',
+  people: 'People',
+  uneven: 'Uneven shares',
+  you: 'You',
+  person: 'Person {{number}}',
+  sharesOf: 'shares of {{name}}',
+  summary: '{{bill}} + {{tip}} tip = {{total}}',
+  expenseNote: 'My share of a bill',
+};

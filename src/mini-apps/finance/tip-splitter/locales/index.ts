@@ -1,0 +1,5 @@
+import { defineTranslations } from '@/i18n/translations';
+import { de } from './de';
+import { en } from './en';
+
+export const { useTranslate } = defineTranslations('tip-splitter', { en, de });
