@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import React, { useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
@@ -140,6 +141,7 @@ export function BillFormScreen({
             name="paid"
             render={({ field }) => (
               <SwitchRow
+                icon={CircleCheck}
                 title={t('statuses.paid')}
                 value={field.value}
                 onChange={field.onChange}

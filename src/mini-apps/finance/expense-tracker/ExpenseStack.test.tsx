@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/create-test-services';
 import {
   deleteRow,
@@ -113,4 +113,25 @@ it('opens an expense from a search on Home', async () => {
   await typeText(/^Search/, 'cafe');
   await pressButton(/Café/);
   expect(await screen.findByText('Edit expense')).toBeOnTheScreen();
+});
+
+it('marks a foreign expense offline and converts it when online', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+  await openTracker(services);
+  await pressButton('Add');
+  await typeText('Amount', '100');
+  await pressButton('Currency: USD');
+  await pressButton(/EUR/, 'radio');
+  await pressButton('Save');
+  await screen.findByText('No rate yet');
+  services.server.setRoute('GET /rates', {
+    base: 'USD',
+    date: '2027-03-15',
+    rates: { EUR: '0.8' },
+  });
+  await act(async () => services.network.setOnline(true));
+  expect(
+    await screen.findByRole('button', { name: /\$125\.00/ }),
+  ).toBeOnTheScreen();
 });

@@ -104,6 +104,9 @@ export function TipSplitterScreen(): React.JSX.Element {
     <MiniAppScreen
       footer={<ActionBar actions={actions} isDisabled={billMinor === 0} />}
     >
+      <Text variant="secondary" tone="muted" className="-mb-3 text-center">
+        {t('bill')}
+      </Text>
       <AmountField control={control} name="amount" currency={currency}>
         <CurrencyButton value={currency} onChange={currencyField.onChange} />
       </AmountField>

@@ -21,7 +21,7 @@ import type { ColumnRole, StatementLayout } from './statement-layout';
 export interface StatementFormat {
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
-  /** The sign of spending in a single amount column. */
+  /** The sign of spending in the amount or debit column. */
   spendingSign: 'negative' | 'positive';
 }
 
@@ -107,6 +107,9 @@ export async function detectFormat(
           negativeSurplus += amount.isNegative ? 1 : -1;
           examples.spendingSign ??= cell;
         }
+        if (amount && role === 'debit' && /[1-9]/.test(amount.digits)) {
+          negativeSurplus += amount.isNegative ? 1 : -1;
+        }
       }
     }
   });
@@ -117,7 +120,8 @@ export async function detectFormat(
     dateEvidence.get('monthFirst');
   examples.decimalMark = markEvidence.get('ambiguous');
   // Mostly positive amounts could be a card's purchases or a savings account's deposits.
-  const bankSign = negativeSurplus >= 0 ? 'negative' : undefined;
+  const positiveSign = examples.spendingSign ? undefined : 'positive';
+  const bankSign = negativeSurplus >= 0 ? 'negative' : positiveSign;
   return {
     examples,
     format:
@@ -161,11 +165,14 @@ function readAmount(
     if (!amount || minorUnits === null) {
       return 'amount';
     }
-    const direction =
-      role === 'amount'
-        ? amount.direction ??
-          parseDirection(getCell(cells, layout, 'direction'))
-        : role;
+    const statedDirection =
+      amount.direction ?? parseDirection(getCell(cells, layout, 'direction'));
+    // A debit with the other sign than the rest of its column is a reversal.
+    const direction = {
+      amount: statedDirection,
+      debit: undefined,
+      credit: 'credit',
+    }[role];
     const isSpending = direction
       ? direction === 'debit'
       : amount.isNegative === (format.spendingSign === 'negative');

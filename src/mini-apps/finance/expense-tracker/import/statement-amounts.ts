@@ -53,7 +53,7 @@ export function parseDirection(cell: string): Direction | undefined {
 
 /** Returns null when `cell` holds more than a number, a sign, a currency and a direction. */
 export function splitAmountCell(cell: string): AmountCell | null {
-  const text = cell.trim();
+  const text = cell.normalize('NFKC').trim();
   const [, prefix, digits, suffix] =
     (text.length <= MAX_CELL_LENGTH && AMOUNT_PATTERN.exec(text)) || [];
   if (!digits) {

@@ -173,7 +173,14 @@ function inferColumns(header: string[], dataRows: string[][]): ColumnMapping {
   if (columns.date === undefined || !dateIndexes.includes(columns.date)) {
     columns.date = dateIndexes[0] ?? columns.date;
   }
-  columns.direction = listColumnsOf(parseDirection).find(isUnassigned);
+  // Signed amounts need no indicator, and a status column can also hold a "C".
+  if (
+    !listValues(columns.amount ?? -1).some(
+      cell => splitAmountCell(cell)?.isNegative,
+    )
+  ) {
+    columns.direction = listColumnsOf(parseDirection).find(isUnassigned);
+  }
   columns.currency ??= listColumnsOf(
     cell => /^[A-Z]{3}$/.test(cell) && parseCurrency(cell),
   ).find(isUnassigned);

@@ -20,7 +20,7 @@ export const de: typeof en = {
   pendingRates_other:
     '{{count}} Einträge in Fremdwährung zählen erst, wenn ihre Kurse da sind.',
   chargedIn: 'Belastet in {{currency}}',
-  chargedHint: 'Leer lassen für den Kurs des Tages',
+  chargedHint: 'Leer: Kurs des Tages',
   automatic: 'Automatisch',
   moneyReceived: 'Geldeingang',
   moneyReceivedHint: 'Zählt nicht als Ausgabe',

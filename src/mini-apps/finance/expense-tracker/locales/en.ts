@@ -17,7 +17,7 @@ export const en = {
   pendingRates_other:
     "{{count}} entries in other currencies aren't counted until their rates arrive.",
   chargedIn: 'Charged in {{currency}}',
-  chargedHint: "Leave empty to use that day's rate",
+  chargedHint: "Empty uses that day's rate",
   automatic: 'Automatic',
   moneyReceived: 'Money received',
   moneyReceivedHint: 'Not counted as spending',

@@ -32,6 +32,6 @@ export const de: typeof en = {
   showSchedule: 'Tilgungsplan anzeigen',
   balance: 'Restschuld',
   year: 'Jahr {{number}}',
-  split: '{{principal}} Tilgung · {{interest}} Zinsen',
+  split: '{{principal}} Tilgung\n{{interest}} Zinsen',
   monthPayment: 'Monat {{number}}: {{amount}}',
 };

@@ -30,6 +30,6 @@ export const en = {
   showSchedule: 'Show schedule',
   balance: 'Balance',
   year: 'Year {{number}}',
-  split: '{{principal}} repaid · {{interest}} interest',
+  split: '{{principal}} repaid\n{{interest}} interest',
   monthPayment: 'Month {{number}}: {{amount}}',
 };

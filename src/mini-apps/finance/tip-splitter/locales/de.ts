@@ -1,6 +1,7 @@
 import type { en } from './en';
 
 export const de: typeof en = {
+  bill: 'Die Rechnung, ohne Trinkgeld',
   eachPays: 'Jede Person zahlt',
   youPay: 'Du zahlst',
   tip: 'Trinkgeld',

@@ -1,4 +1,5 @@
 export const en = {
+  bill: 'The bill, before the tip',
   eachPays: 'Each person pays',
   youPay: 'You pay',
   tip: 'Tip',
