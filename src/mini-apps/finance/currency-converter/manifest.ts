@@ -6,8 +6,12 @@ export const manifest: MiniAppManifest = {
   category: 'finance',
   icon: Coins,
   name: { en: 'Currency Converter', de: 'Währungen' },
-  keywords: { en: 'money exchange rate forex dollar euro', de: 'geld wechselkurs umrechnen dollar euro' },
+  keywords: {
+    en: 'money exchange rate forex dollar euro',
+    de: 'geld wechselkurs umrechnen dollar euro',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./CurrencyConverterScreen')).CurrencyConverterScreen,
+  loadScreen: async () =>
+    (await import('./CurrencyConverterScreen')).CurrencyConverterScreen,
 };

@@ -6,8 +6,12 @@ export const manifest: MiniAppManifest = {
   category: 'finance',
   icon: HandCoins,
   name: { en: 'Tip Splitter', de: 'Trinkgeld teilen' },
-  keywords: { en: 'money split bill restaurant gratuity', de: 'geld rechnung aufteilen restaurant' },
+  keywords: {
+    en: 'money split bill restaurant gratuity',
+    de: 'geld rechnung aufteilen restaurant',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./TipSplitterScreen')).TipSplitterScreen,
+  loadScreen: async () =>
+    (await import('./TipSplitterScreen')).TipSplitterScreen,
 };

@@ -24,6 +24,7 @@ const WEEKDAY_PATTERN = /^[A-Za-z]{2,10}\.?,\s+/;
 const PARTS_PATTERN =
   /^(\d{1,4}|[A-Za-zä]{3,9})(?:st|nd|rd|th)?[-./ ]+(\d{1,2}|[A-Za-zä]{3,9})(?:st|nd|rd|th)?[-./, ]+(\d{1,4})\.?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
+const MAX_CELL_LENGTH = 60;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
 
@@ -62,6 +63,9 @@ export function parseStatementDate(
   cell: string,
   order: DateOrder,
 ): CalendarDate | null {
+  if (cell.length > MAX_CELL_LENGTH) {
+    return null;
+  }
   const text = cell
     .replace(/\s+/g, ' ')
     .trim()

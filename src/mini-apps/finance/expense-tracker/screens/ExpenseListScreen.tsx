@@ -70,9 +70,10 @@ export function ExpenseListScreen({
   const openImport = (): void => navigation.navigate('ExpenseImport');
 
   useOnOpen(async ({ recordId, content }) => {
-    const expense = recordId
-      ? (await getExpense(recordId)).data
-      : content?.type === 'expense' && content;
+    // Sent content is awaited too: the stack drops a navigation made while it is mounting.
+    const expense = await (recordId
+      ? getExpense(recordId).then(({ data }) => data)
+      : content?.type === 'expense' && content);
     if (expense) {
       openForm(expense);
     }
