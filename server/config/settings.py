@@ -31,6 +31,7 @@ INSTALLED_APPS = [
     "ai",
     "families",
     "billing",
+    "market_data",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -172,6 +173,8 @@ BACKGROUND_PROVIDER = ProviderSettings.read_environment(env, "BACKGROUND")
 TRANSCRIPTION_PROVIDER = ProviderSettings.read_environment(env, "TRANSCRIPTION")
 CHAT_MAX_INPUT_CHARACTERS = env.int("CHAT_MAX_INPUT_CHARACTERS", default=60_000)
 CHAT_MAX_OUTPUT_TOKENS = env.int("CHAT_MAX_OUTPUT_TOKENS", default=4096)
+RATES_PROVIDER = ProviderSettings.read_environment(env, "RATES")
+PRICES_PROVIDER = ProviderSettings.read_environment(env, "PRICES")
 AI_JOB_TIMEOUT = timedelta(seconds=60)
 
 # Stores. Purchases of a store that is not configured get a 503.

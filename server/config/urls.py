@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("ai.urls")),
     path("", include("billing.urls")),
     path("", include("families.urls")),
+    path("", include("market_data.urls")),
     path("admin/", admin.site.urls),
 ]
 

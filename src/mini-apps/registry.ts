@@ -20,7 +20,12 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./creative/presentation-maker/manifest').manifest,
   require('./creative/video-script-writer/manifest').manifest,
   require('./developer/json-formatter/manifest').manifest,
+  require('./finance/bill-reminders/manifest').manifest,
+  require('./finance/currency-converter/manifest').manifest,
   require('./finance/expense-tracker/manifest').manifest,
   require('./fitness/workout-planner/manifest').manifest,
   require('./travel/travel-planner/manifest').manifest,
+  require('./finance/investment-tracker/manifest').manifest,
+  require('./finance/loan-calculator/manifest').manifest,
+  require('./finance/tip-splitter/manifest').manifest,
 ];
