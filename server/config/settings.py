@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "plans",
     "files",
     "ai",
+    "notes",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("plans.urls")),
     path("", include("files.urls")),
     path("", include("ai.urls")),
+    path("", include("notes.urls")),
     path("admin/", admin.site.urls),
 ]
 

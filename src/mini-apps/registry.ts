@@ -6,4 +6,10 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./ai/email-composer/manifest').manifest,
   require('./developer/json-formatter/manifest').manifest,
   require('./finance/expense-tracker/manifest').manifest,
+  require('./productivity/event-reminders/manifest').manifest,
+  require('./productivity/focus-timer/manifest').manifest,
+  require('./productivity/habit-tracker/manifest').manifest,
+  require('./productivity/notes/manifest').manifest,
+  require('./productivity/shopping-list/manifest').manifest,
+  require('./productivity/tasks/manifest').manifest,
 ];

@@ -1,0 +1,17 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import type { MiniAppManifest } from '@/features/catalog/manifest';
+
+export const manifest: MiniAppManifest = {
+  id: 'event-reminders',
+  category: 'productivity',
+  icon: CalendarHeart,
+  name: { en: 'Event Reminders', de: 'Anlässe' },
+  keywords: {
+    en: 'birthday anniversary countdown date',
+    de: 'geburtstag jahrestag countdown termin',
+  },
+  requiresNetwork: false,
+  permissions: ['notifications'],
+  loadScreen: async () =>
+    (await import('./EventRemindersScreen')).EventRemindersScreen,
+};
