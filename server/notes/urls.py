@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notes import views
+
+urlpatterns = [path("sync/notes", views.SyncNotesView.as_view())]
