@@ -12,6 +12,9 @@ export const manifest: MiniAppManifest = {
   },
   requiresNetwork: false,
   permissions: ['notifications'],
-  loadScreen: async () =>
-    (await import('./EventRemindersScreen')).EventRemindersScreen,
+  loadScreen: async () => (await import('./EventStack')).EventStack,
+  loadSearch: async () => (await import('./contributions')).searchEvents,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadReminders: async () => (await import('./contributions')).listReminders,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

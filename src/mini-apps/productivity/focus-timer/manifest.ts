@@ -13,4 +13,7 @@ export const manifest: MiniAppManifest = {
   requiresNetwork: false,
   permissions: ['notifications'],
   loadScreen: async () => (await import('./FocusTimerScreen')).FocusTimerScreen,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadReminders: async () => (await import('./contributions')).listReminders,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

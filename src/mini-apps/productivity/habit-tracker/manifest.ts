@@ -12,6 +12,9 @@ export const manifest: MiniAppManifest = {
   },
   requiresNetwork: false,
   permissions: ['notifications'],
-  loadScreen: async () =>
-    (await import('./HabitTrackerScreen')).HabitTrackerScreen,
+  loadScreen: async () => (await import('./HabitStack')).HabitStack,
+  loadSearch: async () => (await import('./contributions')).searchHabits,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadReminders: async () => (await import('./contributions')).listReminders,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

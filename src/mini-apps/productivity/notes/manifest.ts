@@ -13,5 +13,11 @@ export const manifest: MiniAppManifest = {
   requiresNetwork: false,
   permissions: [],
   accepts: ['text'],
-  loadScreen: async () => (await import('./NotesScreen')).NotesScreen,
+  loadScreen: async () => (await import('./NotesStack')).NotesStack,
+  loadSearch: async () => (await import('./contributions')).searchNotes,
+  loadExport: async () => (await import('./contributions')).exportSource,
+  loadAccountData: async () =>
+    (await import('./contributions')).accountDataSource,
+  loadBackgroundTask: async () =>
+    (await import('./sync/NotesSyncTask')).NotesSyncTask,
 };

@@ -15,4 +15,6 @@ export const manifest: MiniAppManifest = {
   accepts: ['list'],
   loadScreen: async () =>
     (await import('./ShoppingListScreen')).ShoppingListScreen,
+  loadSearch: async () => (await import('./contributions')).searchItems,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

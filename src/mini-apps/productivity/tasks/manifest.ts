@@ -13,5 +13,9 @@ export const manifest: MiniAppManifest = {
   requiresNetwork: false,
   permissions: ['notifications'],
   accepts: ['list'],
-  loadScreen: async () => (await import('./TasksScreen')).TasksScreen,
+  loadScreen: async () => (await import('./TaskStack')).TaskStack,
+  loadSearch: async () => (await import('./contributions')).searchTasks,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadReminders: async () => (await import('./contributions')).listReminders,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

@@ -1,0 +1,28 @@
+export const en = {
+  emptyMessage:
+    'Add a birthday or another important date, and Sundry reminds you at 9:00.',
+  today: 'Today',
+  inDays_one: 'Tomorrow',
+  inDays_other: 'In {{count}} days',
+  daysAgo_one: 'Yesterday',
+  daysAgo_other: '{{count}} days ago',
+  yearCount_one: '1 year',
+  yearCount_other: '{{count}} years',
+  dayCount_one: '1 day',
+  dayCount_other: '{{count}} days',
+  past: 'Past',
+  newEvent: 'New event',
+  editEvent: 'Edit event',
+  title: 'Title',
+  titlePlaceholder: "Anna's birthday",
+  titleRequired: 'Give the event a title.',
+  date: 'Date',
+  yearly: 'Repeat every year',
+  yearlyHint: 'For birthdays and anniversaries',
+  reminder: 'Reminder',
+  onTheDay: 'On the day',
+  daysBefore: 'Days before',
+  nextReminder: 'Next reminder: {{date}} at {{time}}',
+  reminderPassed:
+    "The time for this reminder has passed, so you won't get one.",
+};

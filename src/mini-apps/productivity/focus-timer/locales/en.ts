@@ -1,0 +1,40 @@
+export const en = {
+  phases: {
+    work: 'Focus',
+    shortBreak: 'Short break',
+    longBreak: 'Long break',
+  },
+  round: 'Round {{round}} of {{total}}',
+  paused: 'Paused',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  reset: 'Reset',
+  skip: 'Skip',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  focusToday: 'Focus today',
+  sessionsToday: 'Sessions',
+  lastWeek: 'Last 7 days',
+  focusedToday: '{{duration}} of focus today',
+  sessionCount_one: '1 session',
+  sessionCount_other: '{{count}} sessions',
+  phaseUntil: '{{phase}} until {{time}}',
+  settingsTitle: 'Timer settings',
+  settingsHint:
+    'Lengths are in minutes. A phase that has started keeps its length.',
+  settings: {
+    workMinutes: 'Focus',
+    shortBreakMinutes: 'Short break',
+    longBreakMinutes: 'Long break',
+    roundsPerCycle: 'Rounds until a long break',
+  },
+  workEnded: {
+    title: 'Focus session finished',
+    body: 'Well done. Your break has started.',
+  },
+  breakEnded: {
+    title: 'Your break is over',
+    body: "Start the next session when you're ready.",
+  },
+};

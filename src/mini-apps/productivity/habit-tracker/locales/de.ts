@@ -1,0 +1,31 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  emptyMessage:
+    'Nimm dir etwas Regelmäßiges vor, hake es mit einem Tipp ab und sieh deine Serie wachsen.',
+  doneCount: '{{done}} von {{total}} erledigt',
+  restDay: 'Ruhetag',
+  otherDays: 'Andere Tage',
+  streak_one: '1 Tag in Folge',
+  streak_other: '{{count}} Tage in Folge',
+  dayCount_one: '1 Tag',
+  dayCount_other: '{{count}} Tage',
+  currentStreak: 'Aktuelle Serie',
+  bestStreak: 'Beste Serie',
+  lastDays: '{{days}} Tage',
+  checkins: 'Einträge',
+  checkIn: 'Für heute abhaken',
+  undoCheckIn: 'Heute doch nicht erledigt',
+  everyDay: 'Täglich',
+  daysAtTime: '{{days}} um {{time}}',
+  newHabit: 'Neue Gewohnheit',
+  editHabit: 'Gewohnheit bearbeiten',
+  name: 'Name',
+  namePlaceholder: '20 Minuten lesen',
+  nameRequired: 'Gib der Gewohnheit einen Namen.',
+  targetDays: 'Zieltage',
+  targetDaysRequired: 'Wähle mindestens einen Tag.',
+  reminder: 'Erinnerung',
+  time: 'Uhrzeit',
+  reminderBody: 'Zeit für deine Gewohnheit.',
+};

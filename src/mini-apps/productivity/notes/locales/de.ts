@@ -1,0 +1,77 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  emptyMessage:
+    'Halte Ideen, Listen und Pläne fest. Alles wird beim Tippen gespeichert.',
+  search: 'Notizen durchsuchen',
+  note: 'Notiz',
+  noteText: 'Notiztext',
+  placeholder: 'Schreib los. Die erste Zeile ist der Titel.',
+  untitled: 'Ohne Titel',
+  preview: 'Vorschau',
+  saving: 'Speichert…',
+  saved: 'Gespeichert',
+  tooLarge:
+    'Diese Notiz ist größer als 1 MB und kann nicht gespeichert werden. Kürze oder teile sie.',
+  notSynced: 'Nicht synchronisiert',
+  rejectedNote:
+    'Der Server hat diese Notiz abgelehnt, sie ist nur auf diesem Gerät. Kürze sie für einen neuen Versuch.',
+  trashedNote:
+    'Diese Notiz liegt im Papierkorb. Wenn du sie bearbeitest, kommt sie zurück.',
+  markers: {
+    checklist: 'Checkliste',
+    bullet: 'Aufzählung',
+    heading: 'Überschrift',
+  },
+  tags: 'Tags',
+  addTags: 'Tags hinzufügen',
+  newTag: 'Neuer Tag',
+  tagLimit: 'Eine Notiz kann bis zu {{limit}} Tags haben.',
+  history: 'Frühere Versionen',
+  historyEmptyTitle: 'Keine früheren Versionen',
+  historyEmptyMessage:
+    'Wenn ein anderes Gerät deinen Text ersetzt, bleibt deine Version auf dieser Seite erhalten.',
+  restore: 'Wiederherstellen',
+  trash: 'Papierkorb',
+  moveToTrash: 'In den Papierkorb',
+  restoreNote: '{{name}} wiederherstellen',
+  purgeNote: '{{name}} endgültig löschen',
+  emptyTrash: 'Papierkorb leeren',
+  trashEmptyTitle: 'Der Papierkorb ist leer',
+  trashEmptyMessage:
+    'Gelöschte Notizen bleiben hier, bis du sie endgültig löschst.',
+  purge: 'Endgültig löschen',
+  purgeTitle: 'Notiz endgültig löschen?',
+  purgeAllTitle: 'Papierkorb leeren?',
+  purgeMessage:
+    'Der Text wird auf all deinen Geräten gelöscht. Das lässt sich nicht rückgängig machen.',
+  importFiles: 'Markdown-Dateien importieren',
+  exportAll: 'Alle als Markdown exportieren',
+  exportNote: 'Als Markdown exportieren',
+  import: {
+    running: 'Import läuft…',
+    limit: 'Du kannst bis zu 50 MB auf einmal importieren.',
+    added_one: '1 Notiz importiert',
+    added_other: '{{count}} Notizen importiert',
+    duplicates_one: '1 Notiz war schon vorhanden.',
+    duplicates_other: '{{count}} Notizen waren schon vorhanden.',
+    skipped: 'Nicht importiert',
+    tooLarge: 'Größer als das Limit von 1 MB pro Notiz',
+    notUtf8: 'Kein UTF-8-Text. Speichere die Datei als UTF-8.',
+    unsupported: 'Keine Markdown- oder Textdatei',
+    damaged: 'Diese ZIP-Datei ist beschädigt oder passwortgeschützt',
+  },
+  sync: {
+    guest: 'Nur auf diesem Gerät gespeichert',
+    now: 'Abgleichen',
+    running: 'Abgleich läuft…',
+    progress: 'Abgleich: {{done}} von {{total}}',
+    done: 'Alle Notizen synchronisiert',
+    waiting_one: '1 Änderung wartet',
+    waiting_other: '{{count}} Änderungen warten',
+    offline_one: 'Du bist offline. 1 Änderung folgt später.',
+    offline_other: 'Du bist offline. {{count}} Änderungen folgen später.',
+    rejected_one: '1 Notiz wurde nicht synchronisiert',
+    rejected_other: '{{count}} Notizen wurden nicht synchronisiert',
+  },
+};

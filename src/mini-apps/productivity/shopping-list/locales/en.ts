@@ -1,0 +1,22 @@
+export const en = {
+  emptyMessage:
+    'Type what you need below. A quantity such as “2 lemons” or “500 g flour” is understood.',
+  defaultListName: 'Groceries',
+  lists: 'Lists',
+  newList: 'New list',
+  renameList: 'Rename list',
+  deleteList: 'Delete list',
+  toBuy: 'To buy',
+  inBasket: 'In the basket',
+  clearBasket: 'Remove bought items',
+  openCount_one: '1 item left',
+  openCount_other: '{{count}} items left',
+  nothingToBuy: 'Nothing to buy',
+  newItem: 'New item',
+  itemPlaceholder: 'Add an item',
+  editItem: 'Edit item',
+  name: 'Name',
+  nameRequired: 'Enter a name.',
+  quantity: 'Quantity',
+  quantityPlaceholder: '2, 500 g, 1 pack',
+};
