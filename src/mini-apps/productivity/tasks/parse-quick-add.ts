@@ -9,7 +9,7 @@ const PROJECT_PATTERN = /(?:^|\s)#(\p{L}[\p{L}\p{M}\p{N}_-]*)(?=\s|$)/u;
 const PRIORITY_PATTERN = /(?:^|\s)!([1-3])(?=\s|$)/;
 // Matches that are more often ordinary words ("sun cream", "so"), a duration or a fraction than a due date.
 const AMBIGUOUS_PATTERN =
-  /^(sun|sat|mon|wed|so|mo|di|mi|do|fr|sa|now|jetzt|morning|afternoon|evening|night|mittag|abend|nacht|weekend|\d+\/\d+)$|^(for|für) /i;
+  /^(sun|sat|mon|wed|so|mo|di|mi|do|fr|sa|now|jetzt|morning|afternoon|evening|night|mittag|abend|nacht|weekend|\d+\s?[/-]\s?\d+)$|^(for|für) /i;
 const TRAILING_PREPOSITION_PATTERN =
   /(^|\s)(on|at|by|due|until|am|um|bis|bis zum)\s*$/i;
 
@@ -39,6 +39,23 @@ function selectParser(locale: string): Chrono {
     return germanParser;
   }
   return /^en(-US)?$/.test(locale) ? englishParser : britishParser;
+}
+
+/** A bare "at 1" to "at 6" is read as the afternoon. */
+function formatDueAt({ text, start }: ParsedResult, now: Date): string {
+  const dueAt = moment(start.date());
+  if (!start.isCertain('hour')) {
+    return dueAt.format('YYYY-MM-DD');
+  }
+  if (/\bat [1-6](:\d\d)?$/i.test(text) && dueAt.hour() < 12) {
+    dueAt.add(12, 'hours');
+    const isDateImplied =
+      !start.isCertain('day') && !start.isCertain('weekday');
+    if (isDateImplied && dueAt.diff(now, 'days') >= 1) {
+      dueAt.subtract(1, 'day');
+    }
+  }
+  return dueAt.format('YYYY-MM-DDTHH:mm');
 }
 
 export function parseQuickAdd(
@@ -76,8 +93,6 @@ export function parseQuickAdd(
       match.index + match.text.length,
     )}`,
   );
-  const dueAt = moment(match.start.date()).format(
-    match.start.isCertain('hour') ? 'YYYY-MM-DDTHH:mm' : 'YYYY-MM-DD',
-  );
+  const dueAt = formatDueAt(match, now);
   return title === '' ? result : { ...result, title, dueAt };
 }
