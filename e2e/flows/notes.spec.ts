@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
   chooseFile,
   createEmail,
@@ -11,22 +12,28 @@ import {
   test,
 } from '../helpers';
 
+/** Types `text` into the open editor, closes it and waits until the server has the text. */
+async function writeAndPush(page: Page, text: string): Promise<void> {
+  const push = page.waitForResponse(
+    response =>
+      response.url().endsWith('/sync/notes') &&
+      response.request().postDataJSON().notes[0]?.body === text,
+  );
+  await getField(page, 'Note text').fill(text);
+  await getButton(page, 'Back').click();
+  await push;
+}
+
 test('an edit on one device appears on another', async ({ page, browser }) => {
   const account = { account: 'free', email: createEmail() };
   await openApp(page, '/apps/notes', account);
   await getButton(page, 'Add').click();
-  await getField(page, 'Note text').fill('Packing\nsocks');
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, /socks/)).toBeVisible();
-  await expect(getText(page, 'All notes synced')).toBeVisible();
+  await writeAndPush(page, 'Packing\nsocks');
 
   const secondPage = await (await browser.newContext()).newPage();
   await openApp(secondPage, '/apps/notes', account);
   await getButton(secondPage, /socks/).click();
-  await getField(secondPage, 'Note text').fill('Packing\nsocks, charger');
-  await getButton(secondPage, 'Back').click();
-  await expect(getButton(secondPage, /charger/)).toBeVisible();
-  await expect(getText(secondPage, 'All notes synced')).toBeVisible();
+  await writeAndPush(secondPage, 'Packing\nsocks, charger');
 
   await getButton(page, 'Sync now').click();
   await expect(getButton(page, /socks, charger/)).toBeVisible();

@@ -102,12 +102,12 @@ def find_page_end(user: User, after_revision: int, last_revision: int) -> int:
 
 
 def sync_notes(*, user: User, versions: list[NoteVersion], cursor: Cursor | None) -> SyncResult:
-    is_reset = cursor is not None and not is_cursor_known(user, cursor)
     if versions:
         previous_head, head = merge_versions(user=user, versions=versions)
     else:
         previous_head = head = get_head(user)
 
+    is_reset = cursor is not None and cursor != previous_head and not is_cursor_known(user, cursor)
     if cursor is None or is_reset:
         after_revision, last_revision = 0, head.revision
     else:

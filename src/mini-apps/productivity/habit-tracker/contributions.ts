@@ -16,13 +16,11 @@ export const searchHabits: SearchSource = async (
   query,
   limit,
 ) =>
-  (await listHabits(database, query))
-    .slice(0, limit)
-    .map(habit => ({
-      recordId: habit.id,
-      title: habit.name,
-      detail: describeProgress(habit, today),
-    }));
+  (await listHabits(database, query)).slice(0, limit).map(habit => ({
+    recordId: habit.id,
+    title: habit.name,
+    detail: describeProgress(habit, today),
+  }));
 
 export const todaySource: TodaySource = {
   listEntries: async ({ database, today }) =>

@@ -89,3 +89,23 @@ it('shows a pulled version in an open editor without changes', async () => {
     SYNC_TIMEOUT,
   );
 });
+
+it('offers no checkbox for a checklist inside a code block', async () => {
+  setPendingContent('notes', {
+    type: 'text',
+    text: '```\n- [ ] code\n```\n\n1. [x] item',
+  });
+  await renderApp({ path: 'apps/notes' });
+  expect(await screen.findByRole('checkbox')).toHaveAccessibleName('item');
+});
+
+it('opens only web and mail links from the preview', async () => {
+  setPendingContent('notes', {
+    type: 'text',
+    text: '- [call](tel:1) [site](https://sundry.test)',
+  });
+  const { sharing } = await renderApp({ path: 'apps/notes' });
+  await pressButton('call', 'link');
+  await pressButton('site', 'link');
+  expect(sharing.openUrl.mock.calls).toEqual([['https://sundry.test']]);
+});

@@ -2,6 +2,7 @@ import type { Action } from '@reduxjs/toolkit';
 import { OFFSET_PAGING, PAGE_SIZE } from '@/db/paging';
 import { baseApi } from '@/store/base-api';
 import type { ImportReport } from './files/import-notes';
+import { listHistory } from './history';
 import { transferNotes } from './ownership';
 import * as repository from './repository';
 import type {
@@ -64,7 +65,7 @@ export const notesApi = baseApi
         query:
           key =>
           ({ database }) =>
-            repository.listHistory(database, key),
+            listHistory(database, key),
         providesTags: TAGS,
       }),
       saveNote: build.mutation<number, NoteEdit>({

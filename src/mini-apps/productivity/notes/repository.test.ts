@@ -1,14 +1,9 @@
 import { createTestContext } from '../../../../dev/testing/create-test-services';
 import { accountDataSource, exportSource, searchNotes } from './contributions';
+import { listHistory } from './history';
 import { MAX_BODY_BYTES } from './note-text';
 import { transferNotes } from './ownership';
-import {
-  getNote,
-  listHistory,
-  listNotes,
-  listTags,
-  saveNote,
-} from './repository';
+import { getNote, listNotes, listTags, saveNote } from './repository';
 
 let context;
 beforeEach(async () => {

@@ -1,19 +1,10 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  exists,
-  ne,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, eq, exists, ne, or, type SQL, sql } from 'drizzle-orm';
 import chunk from 'lodash-es/chunk';
 import type { Database } from '@/db/database';
 import { matchSearchText } from '@/db/search-index';
 import { AppError } from '@/lib/errors';
 import { foldText } from '@/lib/text';
+import { archiveBody, deleteHistory, matchHistory } from './history';
 import {
   isBodyTooLarge,
   normalizeContent,
@@ -21,7 +12,6 @@ import {
   summarizeBody,
 } from './note-text';
 import {
-  type HistoryVersion,
   type Note,
   type NoteContent,
   noteHistory,
@@ -30,7 +20,15 @@ import {
   type StoredNote,
 } from './schema';
 
-export const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 500;
+
+export const NOTE_COLUMNS = {
+  id: notes.id,
+  body: notes.body,
+  tags: notes.tags,
+  updatedAt: notes.updatedAt,
+  deleted: notes.deleted,
+};
 
 export interface NoteFilter {
   ownerId: string;
@@ -52,18 +50,8 @@ export interface NoteEdit extends NoteKey, NoteContent {
 
 export type NoteCounts = Record<'total' | 'unsent' | 'rejected', number>;
 
-export function matchKey({ ownerId, id }: NoteKey): SQL | undefined {
+function matchKey({ ownerId, id }: NoteKey): SQL | undefined {
   return and(eq(notes.ownerId, ownerId), eq(notes.id, id));
-}
-
-function matchHistory({
-  ownerId,
-  id,
-}: {
-  ownerId: string;
-  id: string | typeof notes.id;
-}): SQL | undefined {
-  return and(eq(noteHistory.ownerId, ownerId), eq(noteHistory.noteId, id));
 }
 
 function matchFilter(
@@ -115,13 +103,7 @@ export function listNotes(
   filter: NoteFilter,
 ): Promise<Note[]> {
   return database
-    .select({
-      id: notes.id,
-      body: notes.body,
-      tags: notes.tags,
-      updatedAt: notes.updatedAt,
-      deleted: notes.deleted,
-    })
+    .select(NOTE_COLUMNS)
     .from(notes)
     .where(matchFilter(database, filter))
     .orderBy(desc(notes.updatedAt));
@@ -155,49 +137,17 @@ export async function countNotes(
   database: Database,
   ownerId: string,
 ): Promise<NoteCounts> {
-  const countRows = async (condition: SQL): Promise<number> => {
-    const [row] = await database
-      .select({ value: count() })
-      .from(notes)
-      .where(and(eq(notes.ownerId, ownerId), condition));
-    return row.value;
-  };
-  return {
-    total: await countRows(eq(notes.deleted, false)),
-    unsent: await countRows(eq(notes.syncState, 'unsent')),
-    rejected: await countRows(eq(notes.syncState, 'rejected')),
-  };
-}
-
-export function listHistory(
-  database: Database,
-  key: NoteKey,
-): Promise<HistoryVersion[]> {
-  return database
-    .select()
-    .from(noteHistory)
-    .where(matchHistory(key))
-    .orderBy(desc(noteHistory.id));
-}
-
-/** Keeps the body of `note` in its history, unless `newBody` equals it. */
-export async function archiveBody(
-  database: Database,
-  { ownerId, id, body, updatedAt }: StoredNote,
-  newBody: string,
-): Promise<void> {
-  if (body !== newBody && body.trim() !== '') {
-    await database
-      .insert(noteHistory)
-      .values({ ownerId, noteId: id, body, updatedAt });
-  }
-}
-
-export async function deleteHistory(
-  database: Database,
-  key: NoteKey,
-): Promise<void> {
-  await database.delete(noteHistory).where(matchHistory(key));
+  const countRows = (condition: SQL): SQL =>
+    sql`(select count(*) from ${notes} where ${and(
+      eq(notes.ownerId, ownerId),
+      condition,
+    )})`;
+  const [[total, unsent, rejected]] = await database.values<number[]>(
+    sql`select ${countRows(eq(notes.deleted, false))}, ${countRows(
+      eq(notes.syncState, 'unsent'),
+    )}, ${countRows(eq(notes.syncState, 'rejected'))}`,
+  );
+  return { total, unsent, rejected };
 }
 
 /** Inserts or replaces `versions`. Those of a `local` origin join the sync queue. */

@@ -139,11 +139,12 @@ export function ShoppingListScreen(): React.JSX.Element {
               label={t('inBasket')}
             />
           )}
-          {checkedItems.length > 0 && (
+          {list.items.length > 0 && (
             <View className="-my-2 -ml-1 items-start">
               <Button
                 variant="inline"
                 icon={ListX}
+                isDisabled={checkedItems.length === 0}
                 label={t('clearBasket')}
                 onPress={() => deleteItems(checkedItems)}
               />

@@ -2,7 +2,8 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import partition from 'lodash-es/partition';
 import type { Schemas } from '@/api/types';
 import type { Database } from '@/db/database';
-import { archiveBody, deleteHistory, writeVersions } from '../repository';
+import { archiveBody, deleteHistory } from '../history';
+import { writeVersions } from '../repository';
 import { type Note, noteCursors, notes, type StoredNote } from '../schema';
 import { compareVersions } from './compare-versions';
 

@@ -4,6 +4,7 @@ import intersection from 'lodash-es/intersection';
 import union from 'lodash-es/union';
 import type { Database } from '@/db/database';
 import { type KeyValueStore, readJsonItem } from '@/services/storage';
+import { NOTE_COLUMNS } from '../repository';
 import { type Note, notes } from '../schema';
 
 const MAX_BATCH_BYTES = 1024 * 1024;
@@ -52,13 +53,7 @@ export async function loadBatch(
     batchIds.push(id);
   }
   return database
-    .select({
-      id: notes.id,
-      body: notes.body,
-      tags: notes.tags,
-      updatedAt: notes.updatedAt,
-      deleted: notes.deleted,
-    })
+    .select(NOTE_COLUMNS)
     .from(notes)
     .where(and(isOwned, inArray(notes.id, batchIds)));
 }

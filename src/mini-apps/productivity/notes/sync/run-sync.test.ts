@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { AppError } from '@/lib/errors';
 import { createTestContext } from '../../../../../dev/testing/create-test-services';
 import { FakeNotesServer } from '../../../../../dev/testing/fake-notes-server';
+import { listHistory } from '../history';
 import {
   countNotes,
   getNote,
-  listHistory,
   listNotes,
   listNoteSummaries,
   purgeTrash,

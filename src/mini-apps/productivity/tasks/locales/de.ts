@@ -14,7 +14,7 @@ export const de: typeof en = {
   },
   emptyMessage:
     'Tippe unten eine Aufgabe ein, etwa „Miete zahlen Freitag 9 Uhr“. #privat setzt ein Projekt, !1 hohe Priorität.',
-  quickAddPlaceholder: 'Miete zahlen Freitag 9 Uhr',
+  quickAddPlaceholder: 'z. B. „Miete Freitag 9 Uhr“',
   ignoreDate: 'Datum als Text behalten',
   addWithDetails: 'Neue Aufgabe mit Details',
   overdue: 'Überfällig',

@@ -12,7 +12,7 @@ export const en = {
   },
   emptyMessage:
     'Type a task below, such as “pay rent friday 9am”. Add #home for a project and !1 for high priority.',
-  quickAddPlaceholder: 'Pay rent friday 9am',
+  quickAddPlaceholder: 'Try “Pay rent friday 9am”',
   ignoreDate: 'Keep the date as text',
   addWithDetails: 'New task with details',
   overdue: 'Overdue',
