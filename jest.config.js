@@ -22,6 +22,11 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testEnvironment: './dev/testing/jest-environment.js',
   resolver: './dev/testing/jest-resolver.js',
+  // Jest matches these subpaths against the package's `./*/*` export; Node and Metro do not.
+  moduleNameMapper: {
+    '^chrono-node/(\\w+)$':
+      '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/testing/jest-setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -4,9 +4,10 @@ import { toCalendarDate } from '@/lib/dates';
 import type { Services } from '@/services/services';
 import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
+import { seedProductivity } from './productivity';
 import type { SeedContext, Seeder } from './seeder';
 
-const SEEDERS: Seeder[] = [seedExpenses];
+const SEEDERS: Seeder[] = [seedExpenses, seedProductivity];
 
 export async function insertSampleData(
   services: Services,

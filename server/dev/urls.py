@@ -9,6 +9,7 @@ from config.urls import handler404, handler500
 from config.urls import urlpatterns as production_urlpatterns
 from core.views import PublicView, validate_data
 from dev.accounts import PLAN_BY_ACCOUNT, reset_test_account
+from dev.baseline_sync import BaselineSyncView
 
 __all__ = ["handler404", "handler500", "urlpatterns"]
 
@@ -25,4 +26,8 @@ class TestLoginView(PublicView):
         return Response({"token": create_token(user=user)})
 
 
-urlpatterns = [*production_urlpatterns, path("dev/login", TestLoginView.as_view())]
+urlpatterns = [
+    *production_urlpatterns,
+    path("dev/login", TestLoginView.as_view()),
+    path("dev/baseline-sync", BaselineSyncView.as_view()),
+]

@@ -46,6 +46,8 @@ export function useOnOpen(
   const { manifest, recordId } = useOpenMiniAppContext();
   const handleOpen = useEffectEvent(onOpen);
   useEffect(() => {
-    handleOpen({ recordId, content: takePendingContent(manifest.id) });
+    const content = takePendingContent(manifest.id);
+    // A stack's own mount effects run after this one, and would discard a navigation made here.
+    Promise.resolve().then(() => handleOpen({ recordId, content }));
   }, [manifest.id, recordId]);
 }
