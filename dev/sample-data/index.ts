@@ -8,6 +8,10 @@ import { seedBills, seedHoldings } from './finance';
 import type { SeedContext, Seeder } from './seeder';
 
 const SEEDERS: Seeder[] = [seedExpenses, seedBills, seedHoldings];
+import { seedProductivity } from './productivity';
+import type { SeedContext, Seeder } from './seeder';
+
+const SEEDERS: Seeder[] = [seedExpenses, seedProductivity];
 
 export async function insertSampleData(
   services: Services,

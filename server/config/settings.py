@@ -32,6 +32,7 @@ INSTALLED_APPS = [
     "families",
     "billing",
     "market_data",
+    "notes",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("billing.urls")),
     path("", include("families.urls")),
     path("", include("market_data.urls")),
+    path("", include("notes.urls")),
     path("admin/", admin.site.urls),
 ]
 

@@ -28,4 +28,10 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./finance/investment-tracker/manifest').manifest,
   require('./finance/loan-calculator/manifest').manifest,
   require('./finance/tip-splitter/manifest').manifest,
+  require('./productivity/event-reminders/manifest').manifest,
+  require('./productivity/focus-timer/manifest').manifest,
+  require('./productivity/habit-tracker/manifest').manifest,
+  require('./productivity/notes/manifest').manifest,
+  require('./productivity/shopping-list/manifest').manifest,
+  require('./productivity/tasks/manifest').manifest,
 ];
