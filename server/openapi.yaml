@@ -495,6 +495,93 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /prices:
+    get:
+      operationId: listPrices
+      parameters:
+      - in: query
+        name: symbols
+        schema:
+          type: string
+          minLength: 1
+        description: Comma-separated, such as `AAPL,BTC/USD`.
+        required: true
+      tags:
+      - prices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Price'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /rates:
+    get:
+      operationId: getRates
+      parameters:
+      - in: query
+        name: base
+        schema:
+          type: string
+          minLength: 1
+          default: USD
+          pattern: ^[A-Za-z]{3}$
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      tags:
+      - rates
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateTable'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/notes:
+    post:
+      operationId: syncNotes
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncNotesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncedNotes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     AiJob:
@@ -2690,6 +2777,53 @@ components:
       - midiBase64
       title: MusicComposerResult
       type: object
+    Note:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - body
+      - deleted
+      - id
+      - tags
+      - updatedAt
+    NoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - body
+      - deleted
+      - id
+      - tags
+      - updatedAt
     PatchedUpdateUserRequest:
       type: object
       properties:
@@ -2942,6 +3076,23 @@ components:
       - theme
       title: PresentationMakerResult
       type: object
+    Price:
+      type: object
+      properties:
+        symbol:
+          type: string
+        price:
+          type: string
+        currency:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - currency
+      - price
+      - symbol
     ProjectedYear:
       properties:
         year:
@@ -2975,6 +3126,22 @@ components:
       required:
       - proof
       - store
+    RateTable:
+      type: object
+      properties:
+        base:
+          type: string
+        date:
+          type: string
+          format: date
+        rates:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - base
+      - date
+      - rates
     ReceivedInvite:
       type: object
       properties:
@@ -2990,6 +3157,24 @@ components:
       - expiresAt
       - id
       - owner
+    RejectedNote:
+      type: object
+      properties:
+        index:
+          type: integer
+          description: The index in the request's `notes`.
+        code:
+          enum:
+          - invalid_note
+          - note_too_large
+          type: string
+          description: |-
+            * `invalid_note` - invalid_note
+            * `note_too_large` - note_too_large
+          x-spec-enum-id: 5d99a8cf15ef9a56
+      required:
+      - code
+      - index
     RenderDocumentRequest:
       type: object
       properties:
@@ -3538,6 +3723,51 @@ components:
       - keyPoints
       title: SummarizerResult
       type: object
+    SyncNotesRequest:
+      type: object
+      properties:
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteRequest'
+          maxItems: 1000
+        cursor:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-f]{32}\.[0-9]{1,18}$
+      required:
+      - notes
+    SyncedNotes:
+      type: object
+      properties:
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        remainingCount:
+          type: integer
+          description: The notes on the following pages.
+        isReset:
+          type: boolean
+          description: The cursor is unknown, as after a restore. The device must
+            push every note.
+        rejected:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedNote'
+      required:
+      - cursor
+      - hasMore
+      - isReset
+      - notes
+      - rejected
+      - remainingCount
     TaxCalculatorCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.

@@ -5,13 +5,15 @@ import type { Services } from '@/services/services';
 import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
-import type { SeedContext, Seeder } from './seeder';
-
-const SEEDERS: Seeder[] = [seedExpenses, seedBills, seedHoldings];
 import { seedProductivity } from './productivity';
 import type { SeedContext, Seeder } from './seeder';
 
-const SEEDERS: Seeder[] = [seedExpenses, seedProductivity];
+const SEEDERS: Seeder[] = [
+  seedExpenses,
+  seedBills,
+  seedHoldings,
+  seedProductivity,
+];
 
 export async function insertSampleData(
   services: Services,
@@ -33,7 +35,8 @@ export async function insertSampleData(
   });
   await storePreference(services, FAVORITE_IDS, [
     'expense-tracker',
-    'email-composer',
-    'json-formatter',
+    'notes',
+    'translator',
+    'habit-tracker',
   ]);
 }
