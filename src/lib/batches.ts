@@ -36,3 +36,31 @@ export async function forEachBatch<Item>(
     await processBatch(items.slice(index, index + BATCH_SIZE), index);
   }
 }
+
+/** Work that can pause. It yields its progress, from 0 to 1. */
+export type Steps<Result> = Generator<number, Result, void>;
+
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  control: TaskControl = {},
+): Promise<Result> {
+  let yieldedAt = Date.now();
+  let step = steps.next();
+  while (!step.done) {
+    if (Date.now() - yieldedAt > MAX_BLOCKING_MS) {
+      await yieldControl(control, step.value);
+      yieldedAt = Date.now();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Runs `steps` without a pause, for input that is known to be small. */
+export function finishSteps<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}

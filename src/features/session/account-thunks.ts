@@ -5,7 +5,6 @@ import { baseApi } from '@/store/base-api';
 import type { AppThunk } from '@/store/store';
 import { collectContributions } from '../catalog/collect-contributions';
 import { createContributionContext } from '../catalog/contributions';
-import type { MiniAppManifest } from '../catalog/manifest';
 import { discardSession, storeUser } from './session-thunks';
 
 export interface RecordCounts {
@@ -28,28 +27,19 @@ export function signOutOtherDevices(): AppThunk {
   };
 }
 
-export function countAccountRecords(
-  miniApps: MiniAppManifest[],
-): AppThunk<Promise<RecordCounts>> {
+export function countAccountRecords(): AppThunk<Promise<RecordCounts>> {
   return async (_dispatch, getState, dependencies) => {
     const context = createContributionContext(dependencies, getState());
-    const counts = await collectContributions(
-      miniApps,
-      context.services,
-      async miniApp => {
-        const source = await miniApp.loadAccountData?.();
-        return source && [await source.countRecords(context)];
-      },
-    );
+    const counts = await collectContributions(dependencies, async miniApp => {
+      const source = await miniApp.loadAccountData?.();
+      return source && [await source.countRecords(context)];
+    });
     return { total: sumBy(counts, 'total'), unsent: sumBy(counts, 'unsent') };
   };
 }
 
 /** Nothing on the phone changes unless the server has deleted the account. */
-export function deleteAccount(
-  miniApps: MiniAppManifest[],
-  recordAction: 'keep' | 'erase',
-): AppThunk {
+export function deleteAccount(recordAction: 'keep' | 'erase'): AppThunk {
   return async (dispatch, getState, dependencies) => {
     const context = createContributionContext(dependencies, getState());
     await dependencies.http.delete('/me');
@@ -57,15 +47,11 @@ export function deleteAccount(
     await dispatch(discardSession()).catch(
       context.services.crashReporter.reportError,
     );
-    const releases = await collectContributions(
-      miniApps,
-      context.services,
-      async miniApp => {
-        const source = await miniApp.loadAccountData?.();
-        await source?.releaseRecords(context, recordAction);
-        return source && [{ tags: source.tags }];
-      },
-    );
+    const releases = await collectContributions(dependencies, async miniApp => {
+      const source = await miniApp.loadAccountData?.();
+      await source?.releaseRecords(context, recordAction);
+      return source && [{ tags: source.tags }];
+    });
     // The tag types are declared by the mini-apps, so they are unknown here.
     const tags = releases.flatMap(release => release.tags) as 'AnyRecord'[];
     dispatch(baseApi.util.invalidateTags(['AnyRecord', ...tags]));

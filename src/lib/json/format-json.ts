@@ -1,9 +1,11 @@
 /** Validates and reformats JSON in one pass over its tokens. Only whitespace changes. */
+import { finishSteps, type Steps } from '../batches';
 import { getTextPosition } from '../text-position';
 import { createScanner, Token } from './scanner';
 
 // Indentation grows with the square of the depth.
 const MAX_OUTPUT_LENGTH = 50_000_000;
+const STEP_LENGTH = 32 * 1024;
 
 type Expectation = 'value' | 'name' | 'colon' | 'comma' | 'end';
 
@@ -37,7 +39,10 @@ function getErrorCode(
 }
 
 /** An empty `indent` minifies. A leading byte order mark is dropped. */
-export function formatJson(input: string, indent: string): JsonResult {
+export function* formatJsonInSteps(
+  input: string,
+  indent: string,
+): Steps<JsonResult> {
   const source = input.replace(/^\ufeff/, '');
   const { scan, getTokenError, getTokenOffset, getPosition } = createScanner(
     source,
@@ -49,6 +54,7 @@ export function formatJson(input: string, indent: string): JsonResult {
   let expectation: Expectation = 'value';
   let isContainerEmpty = false;
   let output = '';
+  let pauseLength = STEP_LENGTH;
 
   const buildError = (code: JsonErrorCode): JsonResult => ({
     error: { code, ...getTextPosition(source, getTokenOffset()) },
@@ -75,6 +81,10 @@ export function formatJson(input: string, indent: string): JsonResult {
       expectation = depth > 0 ? 'comma' : 'end';
     } else if (expectation === 'comma' && token === Token.Comma) {
       output += ',' + lineStartByDepth[depth];
+      if (output.length > pauseLength) {
+        pauseLength = output.length + STEP_LENGTH;
+        yield getPosition() / source.length;
+      }
       expectation =
         closingTokens[depth - 1] === Token.CloseBrace ? 'name' : 'value';
     } else if (
@@ -106,4 +116,8 @@ export function formatJson(input: string, indent: string): JsonResult {
     isContainerEmpty = closingTokens.length > depth;
   }
   return buildError('outputTooLarge');
+}
+
+export function formatJson(input: string, indent: string): JsonResult {
+  return finishSteps(formatJsonInSteps(input, indent));
 }

@@ -19,6 +19,8 @@ const MAX_EDITABLE_LENGTH = 50_000;
 
 interface InputSectionProps {
   input: TextToolInput;
+  /** For a screen with more than one input. */
+  title?: string;
   placeholder: string;
   /** Uses the body font instead of a monospaced one. */
   isProse?: boolean;
@@ -26,6 +28,7 @@ interface InputSectionProps {
 
 export function InputSection({
   input,
+  title,
   placeholder,
   isProse,
 }: InputSectionProps): React.JSX.Element {
@@ -34,7 +37,7 @@ export function InputSection({
   const { formatBytes } = useFormatters();
   const actions = (
     <View className="flex-row gap-2">
-      {input.text !== '' && (
+      {(input.text !== '' || input.file) && (
         <Button
           variant="inline"
           label={tCommon('clear')}
@@ -46,20 +49,27 @@ export function InputSection({
     </View>
   );
   return (
-    <Section title={t('input')} trailing={actions}>
-      {input.text.length > MAX_EDITABLE_LENGTH ? (
+    <Section title={title ?? t('input')} trailing={actions}>
+      {input.file || input.text.length > MAX_EDITABLE_LENGTH ? (
         <RowGroup>
           <ListRow
             icon={FileText}
-            title={t('largeInput', {
-              size: formatBytes(countUtf8Bytes(input.text)),
-            })}
-            subtitle={t('largeInputHint')}
+            title={
+              input.file?.name ??
+              t('largeInput', {
+                size: formatBytes(countUtf8Bytes(input.text)),
+              })
+            }
+            subtitle={
+              input.file
+                ? formatBytes(input.file.sizeBytes)
+                : t('largeInputHint')
+            }
           />
         </RowGroup>
       ) : (
         <TextInput
-          aria-label={t('input')}
+          aria-label={title ?? t('input')}
           placeholder={placeholder}
           value={input.text}
           onChangeText={input.setText}

@@ -2,10 +2,12 @@ import React from 'react';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { ProgressBar } from '@/components/charts/ProgressBar';
 import { Section } from '@/components/Section';
 import { Text, type Tone } from '@/components/Text';
 import { useFormatters } from '@/i18n/translations';
 import { countUtf8Bytes } from '@/lib/text';
+import { CATEGORY_COLORS } from '@/theme/tokens';
 import { useTranslate } from './locales';
 
 const MAX_DISPLAYED_LENGTH = 10_000;
@@ -26,7 +28,9 @@ export interface HighlightedSpan {
 }
 
 interface OutputSectionProps {
-  output: TextToolOutput;
+  output?: TextToolOutput;
+  /** From 0 to 1 while the output is being computed. */
+  progress?: number | null;
   /** Precedes the size in the badge, such as "Valid". */
   statusLabel?: string;
   /** Receives only the displayed beginning of a long output. */
@@ -34,12 +38,27 @@ interface OutputSectionProps {
 }
 
 export function OutputSection({
-  output: { text, error },
+  output: { text, error } = { text: '' },
+  progress = null,
   statusLabel,
   highlightText,
 }: OutputSectionProps): React.JSX.Element {
   const t = useTranslate();
   const { formatBytes } = useFormatters();
+  if (progress !== null) {
+    return (
+      <Section title={t('output')}>
+        <Card className="gap-3">
+          <Text weight="medium">{t('working')}</Text>
+          <ProgressBar
+            percent={progress * 100}
+            color={CATEGORY_COLORS.productivity}
+            label={t('working')}
+          />
+        </Card>
+      </Section>
+    );
+  }
   if (error) {
     return (
       <Section title={t('output')}>

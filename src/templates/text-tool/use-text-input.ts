@@ -1,8 +1,10 @@
 import { useDeferredValue, useState } from 'react';
 import { useOnOpen } from '@/features/catalog/catalog-context';
 import { describeError } from '@/i18n/common';
+import { useFormatters } from '@/i18n/translations';
 import { AppError, getErrorDetails } from '@/lib/errors';
 import { countUtf8Bytes, decodeUtf8 } from '@/lib/text';
+import type { LocalFile } from '@/services/files';
 import { useServices } from '@/services/services-context';
 import { useTranslate } from './locales';
 
@@ -14,37 +16,51 @@ export interface TextToolInput {
   deferredText: string;
   /** Why the last paste or file was refused. The text is then unchanged. */
   errorMessage?: string;
+  file?: LocalFile;
   setText(text: string): void;
   pasteText(): void;
   openFile(): void;
 }
 
-export function useTextInput(): TextToolInput {
+/** With `maxRawFileBytes`, an opened file is kept as `file` instead of being read as text. */
+export function useTextInput(maxRawFileBytes?: number): TextToolInput {
   const t = useTranslate();
   const { clipboard, filePicker, fileSystem } = useServices();
   const [text, setAcceptedText] = useState('');
+  const [rawFile, setRawFile] = useState<LocalFile>();
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  const maxBytes = maxRawFileBytes ?? MAX_INPUT_BYTES;
+  const { formatBytes } = useFormatters();
 
   const setText = (newText: string): void => {
     const isTooLarge =
       newText.length > MAX_INPUT_BYTES ||
       countUtf8Bytes(newText) > MAX_INPUT_BYTES;
-    setErrorMessage(isTooLarge ? t('tooLarge') : undefined);
+    setErrorMessage(
+      isTooLarge
+        ? t('tooLarge', { limit: formatBytes(MAX_INPUT_BYTES) })
+        : undefined,
+    );
     if (!isTooLarge) {
       setAcceptedText(newText);
+      setRawFile(undefined);
     }
   };
 
   const showError = (error: unknown): void =>
     setErrorMessage(
       getErrorDetails(error).code === 'file_too_large'
-        ? t('tooLarge')
+        ? t('tooLarge', { limit: formatBytes(maxBytes) })
         : describeError(error),
     );
 
   const readFile = async (): Promise<void> => {
-    const [file] = await filePicker.pickFiles({ maxBytes: MAX_INPUT_BYTES });
-    if (file) {
+    const [file] = await filePicker.pickFiles({ maxBytes });
+    if (file && maxRawFileBytes) {
+      setText('');
+      setRawFile(file);
+    } else if (file) {
       const fileText = decodeUtf8(await fileSystem.readBytes(file));
       if (fileText === null) {
         throw new AppError('file_not_utf8');
@@ -58,6 +74,7 @@ export function useTextInput(): TextToolInput {
   return {
     text,
     deferredText: useDeferredValue(text),
+    file: maxRawFileBytes ? rawFile : undefined,
     errorMessage,
     setText,
     pasteText: () =>

@@ -4,7 +4,6 @@ import { RowGroup } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListRow } from '@/components/ListRow';
 import { useShowError, useShowToast } from '@/components/Toast';
-import { useMiniApps } from '@/features/catalog/catalog-context';
 import { useRootNavigation } from '@/features/catalog/routes';
 import {
   countAccountRecords,
@@ -28,7 +27,6 @@ export function SessionSection({
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
-  const miniApps = useMiniApps();
   const showToast = useShowToast();
   const showError = useShowError();
   const [openSheet, setOpenSheet] = useState<
@@ -41,18 +39,18 @@ export function SessionSection({
     dispatch(signOut()).then(() => navigation.popTo('Home'), showError);
 
   const requestSignOut = async (): Promise<void> => {
-    const newCounts = await dispatch(countAccountRecords(miniApps));
+    const newCounts = await dispatch(countAccountRecords());
     setCounts(newCounts);
     return newCounts.unsent > 0 ? setOpenSheet('signOut') : runSignOut();
   };
 
   const requestDeletion = async (): Promise<void> => {
-    setCounts(await dispatch(countAccountRecords(miniApps)));
+    setCounts(await dispatch(countAccountRecords()));
     setOpenSheet('delete');
   };
 
   const runDeletion = async (recordAction: 'keep' | 'erase'): Promise<void> => {
-    await dispatch(deleteAccount(miniApps, recordAction));
+    await dispatch(deleteAccount(recordAction));
     showToast({ message: t('deleted') });
     navigation.popTo('Home');
   };

@@ -2,7 +2,7 @@ import type { en } from './en';
 
 export const de: typeof en = {
   translate: 'Übersetzen',
-  detect: 'Sprache erkennen',
+  detect: 'Erkennen',
   sourceLanguage: 'Von',
   targetLanguage: 'Nach',
   swap: 'Sprachen tauschen',

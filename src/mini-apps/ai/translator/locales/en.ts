@@ -1,6 +1,6 @@
 export const en = {
   translate: 'Translate',
-  detect: 'Detect language',
+  detect: 'Detect',
   sourceLanguage: 'From',
   targetLanguage: 'To',
   swap: 'Swap languages',

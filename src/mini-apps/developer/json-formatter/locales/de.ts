@@ -4,6 +4,8 @@ export const de: typeof en = {
   mode: 'Modus',
   format: 'Formatieren',
   minify: 'Verkleinern',
+  yaml: 'YAML',
+  csv: 'CSV',
   valid: 'Gültig',
   indent: 'Einzug',
   spaces: '{{count}} Leerzeichen',

@@ -2,6 +2,8 @@ export const en = {
   mode: 'Mode',
   format: 'Format',
   minify: 'Minify',
+  yaml: 'YAML',
+  csv: 'CSV',
   valid: 'Valid',
   indent: 'Indent',
   spaces: '{{count}} spaces',

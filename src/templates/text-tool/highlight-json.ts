@@ -1,6 +1,6 @@
 import type { Tone } from '@/components/Text';
 import { createScanner, Token } from '@/lib/json/scanner';
-import type { HighlightedSpan } from '@/templates/text-tool/OutputSection';
+import type { HighlightedSpan } from './OutputSection';
 
 const TONE_BY_TOKEN: Record<number, Tone> = {
   [Token.String]: 'success',
