@@ -20,7 +20,7 @@ export function* encodeBase64(
     yield offset / bytes.length;
   }
   return isUrlSafe
-    ? text.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '')
+    ? text.replace(/\+/g, '-').replace(/\//g, '_').replace(/[=]/g, '')
     : text;
 }
 

@@ -20,12 +20,14 @@ jest.mock('react-native-tts', () => {
       { id: 'local' },
       { id: 'remote', networkConnectionRequired: true },
     ],
-    addListener: (name, listener) => (
-      (listeners[name] = listener), { remove: noOperation }
-    ),
-    speak: async () => (
-      setTimeout(() => listeners['tts-finish']({ utteranceId: 7 })), 7
-    ),
+    addListener(name, listener) {
+      listeners[name] = listener;
+      return { remove: noOperation };
+    },
+    async speak() {
+      setTimeout(() => listeners['tts-finish']({ utteranceId: 7 }));
+      return 7;
+    },
   };
 });
 
