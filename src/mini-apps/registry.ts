@@ -22,5 +22,10 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./developer/json-formatter/manifest').manifest,
   require('./finance/expense-tracker/manifest').manifest,
   require('./fitness/workout-planner/manifest').manifest,
+  require('./security/authenticator/manifest').manifest,
+  require('./security/calculator-vault/manifest').manifest,
+  require('./security/ciphertext/manifest').manifest,
+  require('./security/password-generator/manifest').manifest,
+  require('./security/password-manager/manifest').manifest,
   require('./travel/travel-planner/manifest').manifest,
 ];

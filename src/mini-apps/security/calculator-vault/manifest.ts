@@ -1,0 +1,13 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { MiniAppManifest } from '@/features/catalog/manifest';
+
+export const manifest: MiniAppManifest = {
+  id: 'calculator-vault',
+  category: 'security',
+  icon: Calculator,
+  name: { en: 'Calculator Vault', de: 'Rechner-Tresor' },
+  keywords: { en: 'calculate math', de: 'rechnen mathe taschenrechner' },
+  requiresNetwork: false,
+  permissions: [],
+  loadScreen: async () => (await import('./CalculatorVaultScreen')).CalculatorVaultScreen,
+};
