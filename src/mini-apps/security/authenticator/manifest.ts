@@ -6,9 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'security',
   icon: ShieldCheck,
   name: { en: 'Authenticator', de: 'Authenticator' },
-  keywords: { en: '2fa totp otp two-factor code', de: '2fa totp otp zwei-faktor code' },
+  keywords: {
+    en: '2fa totp otp two-factor code',
+    de: '2fa totp otp zwei-faktor code',
+  },
   requiresNetwork: false,
   permissions: ['camera'],
   accepts: ['otpauth'],
-  loadScreen: async () => (await import('./AuthenticatorScreen')).AuthenticatorScreen,
+  loadScreen: async () =>
+    (await import('./AuthenticatorStack')).AuthenticatorStack,
 };

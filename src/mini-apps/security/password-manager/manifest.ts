@@ -6,8 +6,11 @@ export const manifest: MiniAppManifest = {
   category: 'security',
   icon: KeyRound,
   name: { en: 'Password Manager', de: 'Passwörter' },
-  keywords: { en: 'login credentials keychain', de: 'zugangsdaten login kennwort' },
+  keywords: {
+    en: 'login credentials keychain',
+    de: 'zugangsdaten login kennwort',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./PasswordManagerScreen')).PasswordManagerScreen,
+  loadScreen: async () => (await import('./PasswordStack')).PasswordStack,
 };

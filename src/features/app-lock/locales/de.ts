@@ -1,0 +1,41 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  import: {
+    title: 'Konten prüfen',
+    accepted: 'Neu',
+    skipped: 'Übersprungen',
+    empty: 'Keine Konten gefunden',
+    submit_one: '{{count}} Konto hinzufügen',
+    submit_other: '{{count}} Konten hinzufügen',
+    done_one: '{{count}} Konto hinzugefügt',
+    done_other: '{{count}} Konten hinzugefügt',
+    hint: 'Lösche danach unverschlüsselte Exporte und Screenshots.',
+  },
+  acknowledge: 'Verstanden',
+  choosePin: 'Wähle eine PIN',
+  choosePinHint:
+    '4 bis 8 Ziffern. Sie schützt deine Codes und Passwörter, mit oder ohne Biometrie.',
+  confirmPin: 'Bestätige deine PIN',
+  confirmPinHint: 'Gib dieselben Ziffern noch einmal ein.',
+  continue: 'Weiter',
+  copied: 'Für eine Minute kopiert',
+  deleteDigit: 'Ziffer löschen',
+  digitCount_one: '{{count}} Ziffer eingegeben',
+  digitCount_other: '{{count}} Ziffern eingegeben',
+  enterPin: 'Gib deine PIN ein',
+  enterPinHint: '„{{name}}“ ist gesperrt.',
+  forgotPin: 'PIN vergessen?',
+  hide: 'Verbergen',
+  reveal: 'Anzeigen',
+  lockout: 'Zu viele Versuche. Warte noch {{seconds}} s.',
+  mismatch: 'Die PINs stimmen nicht überein. Beginne von vorn.',
+  resetFailed:
+    'Bestätige mit der Displaysperre deines Handys, um die PIN zurückzusetzen.',
+  resetReason: 'Sundry-PIN zurücksetzen',
+  unlockNamed: '{{name}} entsperren',
+  useBiometrics: 'Biometrie nutzen',
+  usePin: 'PIN nutzen',
+  wrongPin_one: 'Falsche PIN. Noch {{count}} Versuch.',
+  wrongPin_other: 'Falsche PIN. Noch {{count}} Versuche.',
+};

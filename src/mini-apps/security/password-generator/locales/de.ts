@@ -1,0 +1,27 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  mode: 'Art',
+  password: 'Passwort',
+  passphrase: 'Passphrase',
+  result: 'Ergebnis',
+  regenerate: 'Neu erzeugen',
+  length: 'Länge',
+  words: 'Wörter',
+  lowercase: 'Kleinbuchstaben',
+  uppercase: 'Großbuchstaben',
+  digits: 'Ziffern',
+  symbols: 'Sonderzeichen',
+  avoidAmbiguous: 'Ähnliche Zeichen meiden',
+  separator: 'Trennzeichen',
+  hyphen: 'Bindestrich',
+  period: 'Punkt',
+  space: 'Leerzeichen',
+  strength: 'Stärke',
+  weak: 'Schwach',
+  fair: 'Mittel',
+  strong: 'Stark',
+  veryStrong: 'Sehr stark',
+  bits: '{{bits}} Bit',
+  notice: 'Auf diesem Handy erzeugt und nirgends gespeichert.',
+};
