@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestServices } from '../../../dev/testing/create-test-services';
 import {
@@ -32,7 +32,8 @@ async function renderLockedApp(biometrics = 'succeed') {
   const services = createTestServices();
   services.deviceAuthentication.biometrics = biometrics;
   await savePin(services, APP_PIN, '2468');
-  return renderApp({ path: 'apps/password-manager', services });
+  await renderApp({ path: 'apps/password-manager', services });
+  return services;
 }
 
 const findContent = () => screen.findByText('No passwords yet');
@@ -51,7 +52,9 @@ it('opens with the PIN when biometrics fail', async () => {
 });
 
 it('hides the app from screenshots', async () => {
-  expect((await renderLockedApp()).screenPrivacy.isSecure).toBe(true);
+  const { screenPrivacy } = await renderLockedApp();
+  await findContent();
+  expect(screenPrivacy.isSecure).toBe(true);
 });
 
 it('locks on background', async () => {
@@ -82,7 +85,7 @@ it('keeps typed text through a lock', async () => {
 it('stays open behind its own picker', async () => {
   const services = await renderLockedApp();
   services.filePicker.pickFiles = () => new Promise(() => {});
-  await pressButton('Import passwords');
+  fireEvent.press(await screen.findByText('Import passwords'));
   await setAppState('background');
   expect(screen.getByText('No passwords yet')).toBeTruthy();
 });

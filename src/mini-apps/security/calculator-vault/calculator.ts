@@ -34,6 +34,14 @@ export interface CalculatorState {
 
 export const INITIAL_STATE: CalculatorState = { terms: [] };
 
+/** A sum that is only the rounding error of a carried quotient becomes zero. */
+function addDecimals(left: Big, right: Big): Big {
+  const sum = left.plus(right);
+  return !left.eq(0) && left.e - sum.e >= CARRIED_DIGITS - 2
+    ? new Decimal(0)
+    : sum;
+}
+
 /** Returns null for a division by zero or an overflow. */
 function evaluateExpression(terms: Term[], entry: Operand): string | null {
   const operands = [...terms.map(term => term.operand), entry];
@@ -50,7 +58,7 @@ function evaluateExpression(terms: Term[], entry: Operand): string | null {
       }
       product = product.div(value).prec(CARRIED_DIGITS);
     } else {
-      sum = sum.plus(product);
+      sum = addDecimals(sum, product);
       // A percentage that is a whole summand refers to everything on its left.
       if (
         isPercent &&
@@ -62,7 +70,7 @@ function evaluateExpression(terms: Term[], entry: Operand): string | null {
       product = operator === '+' ? value : value.neg();
     }
   }
-  const result = sum.plus(product).prec(CARRIED_DIGITS);
+  const result = addDecimals(sum, product).prec(CARRIED_DIGITS);
   return result.e > MAX_EXPONENT ? null : result.toFixed();
 }
 

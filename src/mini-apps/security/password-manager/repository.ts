@@ -91,7 +91,7 @@ async function writeCredential(
     .onConflictDoUpdate({ target: credentials.id, set: row });
 }
 
-/** Leaves out each input that equals a saved login or an earlier input in site, username and password. */
+/** A duplicate equals a saved login or an earlier input in title, site, username and password. */
 export async function partitionDuplicates(
   storage: Storage,
   inputs: CredentialInput[],
