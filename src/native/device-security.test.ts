@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { deviceAuthentication } from './device-authentication';
 import { screenPrivacy } from './screen-privacy';
 import NativeScreenPrivacy from './specs/NativeScreenPrivacy';
@@ -15,6 +16,7 @@ jest.mock(
 jest.mock('./specs/NativeScreenPrivacy', () => ({
   setSecure: jest.fn(),
   copySecret: jest.fn(),
+  confirmDeviceCredential: jest.fn(async () => true),
   getUptimeMs: () => 1234,
 }));
 
@@ -44,4 +46,14 @@ it('passes the lifetime of a copied secret to the module', async () => {
 
 it('reads the uptime from the module', () => {
   expect(screenPrivacy.getUptimeMs()).toBe(1234);
+});
+
+it('asks the module for the device credential on Android 10', async () => {
+  const osProperty = jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
+  await deviceAuthentication.authenticate(PROMPT);
+  osProperty.restore();
+  expect(NativeScreenPrivacy.confirmDeviceCredential).toHaveBeenCalledWith(
+    'Unlock',
+  );
 });

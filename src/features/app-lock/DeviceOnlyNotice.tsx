@@ -18,6 +18,7 @@ export function DeviceOnlyNotice({
   const [isDismissed, setIsDismissed] = usePreference(preference);
   return isDismissed ? null : (
     <Banner
+      tone="warning"
       icon={Smartphone}
       message={message}
       action={{ label: t('acknowledge'), onPress: () => setIsDismissed(true) }}

@@ -64,7 +64,7 @@ export function normalizeAccount(fields: AccountFields): NewAccount {
     issuer: fields.issuer.trim(),
     label: fields.label.trim(),
     secret: base32nopad.encode(
-      decodeSecret(secret.replace(/=/g, '').toUpperCase()),
+      decodeSecret(secret.replaceAll('=', '').toUpperCase()),
     ),
     algorithm: algorithm as NewAccount['algorithm'],
     digits: parseInteger(fields.digits ?? 6, 5, 10),

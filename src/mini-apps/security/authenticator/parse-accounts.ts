@@ -106,7 +106,7 @@ function readLink(link: string): ParsedAccounts {
   if (scheme.toLowerCase() === 'otpauth-migration') {
     const { numbers, buffers } = readMessage(
       base64nopad.decode(
-        decodeURIComponent(parameters.get('data')!).replace(/=/g, ''),
+        decodeURIComponent(parameters.get('data')!).replaceAll('=', ''),
       ),
     );
     return {

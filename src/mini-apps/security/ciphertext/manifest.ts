@@ -6,7 +6,10 @@ export const manifest: MiniAppManifest = {
   category: 'security',
   icon: LockKeyhole,
   name: { en: 'Ciphertext', de: 'Geheimtext' },
-  keywords: { en: 'encrypt decrypt aes secret', de: 'verschlüsseln entschlüsseln aes geheim' },
+  keywords: {
+    en: 'encrypt decrypt aes secret',
+    de: 'verschlüsseln entschlüsseln aes geheim',
+  },
   requiresNetwork: false,
   permissions: [],
   accepts: ['text'],

@@ -6,8 +6,12 @@ export const manifest: MiniAppManifest = {
   category: 'security',
   icon: Dices,
   name: { en: 'Password Generator', de: 'Passwort-Generator' },
-  keywords: { en: 'random passphrase strong', de: 'zufall passphrase kennwort sicher' },
+  keywords: {
+    en: 'random passphrase strong',
+    de: 'zufall passphrase kennwort sicher',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./PasswordGeneratorScreen')).PasswordGeneratorScreen,
+  loadScreen: async () =>
+    (await import('./PasswordGeneratorScreen')).PasswordGeneratorScreen,
 };

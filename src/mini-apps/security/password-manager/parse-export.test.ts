@@ -79,8 +79,21 @@ it('keeps a one-time secret in the notes', () => {
 it.each([
   ['{"encrypted":true}', 'encrypted_file'],
   ['{"items"', 'unknown_file'],
+  ['url, password\na, b', 'padded_cells'],
   ['a,b\n1,2', 'unknown_file'],
   ['url,password\na,"b\nc,d', 'unbalanced_quotes'],
 ])('refuses %j with %s', (text, code) => {
   expect(() => parseExport(text)).toThrow(code);
+});
+
+it('reads mixed line ends, and keeps those inside quotes', () => {
+  const { credentials } = parseExport(
+    'url,password\r\na,p"1\nb,p2\r\nc,"p\r\n3"\rd,p4',
+  );
+  expect(credentials.map(({ password }) => password)).toEqual([
+    'p"1',
+    'p2',
+    'p\r\n3',
+    'p4',
+  ]);
 });

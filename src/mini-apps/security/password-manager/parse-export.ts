@@ -66,6 +66,15 @@ function isHeader(cells: string[]): boolean {
   );
 }
 
+/** Papa Parse assumes one kind of line end, and would leave any other kind inside a password. */
+function normalizeLineEnds(text: string, delimiter: string): string {
+  const pattern = new RegExp(
+    `(?<=^|[${delimiter}\\r\\n])"[^"]*(?:""[^"]*)*"|\\r\\n?`,
+    'g',
+  );
+  return text.replace(pattern, match => (match.startsWith('"') ? match : '\n'));
+}
+
 function readCsv(text: string): Entry[] {
   const delimiter = [',', ';', '\t'].find(candidate =>
     Papa.parse<string[]>(text, { delimiter: candidate, preview: 10 }).data.some(
@@ -75,12 +84,22 @@ function readCsv(text: string): Entry[] {
   if (!delimiter) {
     throw new AppError('unknown_file');
   }
-  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data: rows, errors } = Papa.parse<string[]>(
+    normalizeLineEnds(text, delimiter),
+    { delimiter, newline: '\n' },
+  );
   if (errors.length > 0) {
     throw new AppError('unbalanced_quotes');
   }
   const headerIndex = rows.findIndex(isHeader);
   const header = normalizeHeader(rows[headerIndex]);
+  // Padding cannot be told from a space that belongs to a password.
+  if (
+    header.length > 1 &&
+    rows[headerIndex].slice(1).every(cell => cell.startsWith(' '))
+  ) {
+    throw new AppError('padded_cells');
+  }
   return rows.flatMap((cells, index): Entry[] => {
     if (
       index <= headerIndex ||

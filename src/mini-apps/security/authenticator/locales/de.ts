@@ -23,6 +23,7 @@ export const de: typeof en = {
     '{{scanned}} von {{total}} Codes gescannt. Zeige den nächsten.',
   finishEarly: 'Fertig',
   secret: 'Geheimer Schlüssel',
+  secretRequired: 'Gib den Schlüssel ein, den der Dienst anzeigt.',
   secretPlaceholder: 'Schlüssel oder otpauth://-Link',
   issuer: 'Dienst',
   issuerPlaceholder: 'Etwa deine Bank',

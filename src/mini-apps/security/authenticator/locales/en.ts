@@ -19,6 +19,7 @@ export const en = {
   batchProgress: '{{scanned}} of {{total}} codes scanned. Show the next one.',
   finishEarly: 'Finish',
   secret: 'Secret key',
+  secretRequired: 'Enter the key that the service shows.',
   secretPlaceholder: 'Key or otpauth:// link',
   issuer: 'Service',
   issuerPlaceholder: 'Such as your bank',

@@ -1,8 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import React, { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ListRow } from '@/components/ListRow';
 import { FormTextField } from '@/components/TextField';
 import { useShowError } from '@/components/Toast';
 import { useDependencies } from '@/features/app-lock/use-unlocked-query';
@@ -67,11 +68,13 @@ export function AccountEditScreen({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button
-        variant="secondary"
-        label={t('deleteAccount')}
-        onPress={() => setIsDeleting(true)}
-      />
+      <RowGroup>
+        <ListRow
+          title={t('deleteAccount')}
+          titleTone="danger"
+          onPress={() => setIsDeleting(true)}
+        />
+      </RowGroup>
       <ConfirmSheet
         title={t('deleteTitle', { name: getAccountTitle(account) })}
         message={t('deleteMessage')}

@@ -78,7 +78,7 @@ export function AccountFormScreen(): React.JSX.Element {
         autoCorrect={false}
         spellCheck={false}
         keyboardType="visible-password"
-        rules={{ validate: validateSecret }}
+        rules={{ required: t('secretRequired'), validate: validateSecret }}
       />
       <FormTextField
         control={control}

@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import React, { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, Text as NativeText, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useShowError } from '@/components/Toast';
@@ -138,14 +138,14 @@ export function CalculatorScreen({
           {expression}
         </Text>
         <View role="group" aria-label={t('display')} aria-live="polite">
-          <Text
+          <NativeText
             numberOfLines={1}
             allowFontScaling={false}
-            isNumeric
-            style={[styles.display, { fontSize }]}
+            className="font-light leading-[84px] text-foreground"
+            style={{ fontSize }}
           >
             {display}
-          </Text>
+          </NativeText>
         </View>
       </View>
       <View className="h-[460px] shrink gap-2.5 px-4 pb-3">
@@ -160,7 +160,3 @@ export function CalculatorScreen({
     </MiniAppScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  display: { fontWeight: '300', lineHeight: 84 },
-});

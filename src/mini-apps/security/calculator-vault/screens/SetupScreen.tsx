@@ -83,11 +83,9 @@ export function SetupScreen({ onFinish }: SetupScreenProps): React.JSX.Element {
           onPress={() => copySecret(recoveryCode)}
         />
       </Card>
-      <Card>
-        <BulletList
-          items={[t('setup.disguise'), t('setup.open'), t('setup.recover')]}
-        />
-      </Card>
+      <BulletList
+        items={[t('setup.disguise'), t('setup.open'), t('setup.recover')]}
+      />
     </MiniAppScreen>
   );
 }

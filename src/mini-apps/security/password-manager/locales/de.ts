@@ -47,6 +47,8 @@ export const de: typeof en = {
   errors: {
     unknown_file:
       'Keine Passwörter gefunden. Wähle eine CSV-Datei mit der Spalte „password“ oder einen JSON-Export aus Bitwarden.',
+    padded_cells:
+      'Diese Datei hat Leerzeichen nach den Kommas, die deine Passwörter verändern würden. Exportiere sie noch einmal.',
     unbalanced_quotes:
       'In dieser Datei ist ein Anführungszeichen nicht geschlossen. Exportiere sie noch einmal.',
     encrypted_file:

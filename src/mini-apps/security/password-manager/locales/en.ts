@@ -44,6 +44,8 @@ export const en = {
   errors: {
     unknown_file:
       'No passwords were found. Choose a CSV file with a password column, or a Bitwarden JSON export.',
+    padded_cells:
+      'This file has spaces after its commas, which would change your passwords. Export it again.',
     unbalanced_quotes:
       'A quotation mark in this file is not closed. Export it again.',
     encrypted_file:
