@@ -12,6 +12,7 @@ const SOURCE_PACKAGES = [
   'lucide-react-native',
   'marked',
   'nativewind',
+  'otpauth',
   'react-freeze',
   'react-redux',
   'standard-navigation',

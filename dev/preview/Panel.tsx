@@ -1,6 +1,10 @@
 /** @jsxImportSource react */
 import React, { useEffect, useState } from 'react';
 import { FAKE_OUTCOMES, type FakeOutcome } from '../stand-ins/fake-billing';
+import {
+  BIOMETRICS_OUTCOMES,
+  type BiometricsOutcome,
+} from '../stand-ins/fake-device-security';
 import type { PreviewServices } from './create-preview-services';
 import type { PreviewParameters } from './parameters';
 
@@ -88,6 +92,19 @@ export function Panel({ services, parameters }: PanelProps): React.JSX.Element {
           services.speechRecognizer.dictateText(event.currentTarget.value)
         }
       />
+      <label>
+        biometrics
+        <select
+          onChange={event =>
+            (services.deviceAuthentication.biometrics = event.target
+              .value as BiometricsOutcome)
+          }
+        >
+          {BIOMETRICS_OUTCOMES.map(outcome => (
+            <option key={outcome}>{outcome}</option>
+          ))}
+        </select>
+      </label>
       <label>
         purchase
         <select

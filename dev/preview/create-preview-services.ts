@@ -7,6 +7,10 @@ import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
+import {
+  FakeDeviceAuthentication,
+  FakeScreenPrivacy,
+} from '../stand-ins/fake-device-security';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
@@ -23,12 +27,14 @@ import {
   browserCodeReader,
   browserSpeechSynthesizer,
 } from './browser-media';
+import { browserThumbnails } from './browser-thumbnails';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
 export interface PreviewServices extends Services {
   billing: FakeBilling;
   clock: FakeClock;
+  deviceAuthentication: FakeDeviceAuthentication;
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
@@ -77,6 +83,9 @@ export function createPreviewServices(
     clock,
     crashReporter: { reportError: error => console.error(error) },
     cryptography: webCryptography,
+    deviceAuthentication: new FakeDeviceAuthentication(),
+    screenPrivacy: new FakeScreenPrivacy(navigator.clipboard),
+    thumbnails: browserThumbnails,
     filePicker: browserFilePicker,
     fileSystem: browserFileSystem,
     haptics: { playFeedback: () => undefined },

@@ -4,9 +4,10 @@ import { toCalendarDate } from '@/lib/dates';
 import type { Services } from '@/services/services';
 import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
+import { seedSecurity } from './security';
 import type { SeedContext, Seeder } from './seeder';
 
-const SEEDERS: Seeder[] = [seedExpenses];
+const SEEDERS: Seeder[] = [seedExpenses, seedSecurity];
 
 export async function insertSampleData(
   services: Services,
@@ -14,6 +15,7 @@ export async function insertSampleData(
 ): Promise<void> {
   const now = services.clock.getNow();
   const context = {
+    services,
     size,
     now,
     today: toCalendarDate(now),

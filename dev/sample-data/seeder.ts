@@ -2,9 +2,11 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash-es/chunk';
 import type { Database } from '@/db/database';
 import type { CalendarDate } from '@/lib/dates';
+import type { Services } from '@/services/services';
 
 export interface SeedContext {
   database: Database;
+  services: Services;
   /** `sample` fills the screens; `large` is for benchmarks. */
   size: 'sample' | 'large';
   now: Date;

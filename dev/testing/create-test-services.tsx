@@ -12,6 +12,10 @@ import {
 } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeClock } from '../stand-ins/fake-clock';
+import {
+  FakeDeviceAuthentication,
+  FakeScreenPrivacy,
+} from '../stand-ins/fake-device-security';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
@@ -120,6 +124,9 @@ export function createTestServices() {
     clock,
     crashReporter: { reportError: jest.fn(error => console.error(error)) },
     cryptography: webCryptography,
+    deviceAuthentication: new FakeDeviceAuthentication(),
+    screenPrivacy: new FakeScreenPrivacy(clipboard),
+    thumbnails: { createThumbnail: async file => file.bytes.subarray(0, 64) },
     filePicker: createFilePicker(),
     fileSystem: createFileSystem(),
     camera,

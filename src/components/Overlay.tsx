@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useCommonTranslate } from '@/i18n/common';
 import { ThemeProvider, useThemeScheme } from '@/theme/ThemeProvider';
+import { OverlayVisibilityContext } from './overlay-visibility';
 
 export interface OverlayProps {
   isOpen: boolean;
@@ -26,10 +27,11 @@ export function Overlay({
 }: OverlayProps & { label?: string }): React.JSX.Element {
   const t = useCommonTranslate();
   const scheme = useThemeScheme();
+  const isAllowed = useContext(OverlayVisibilityContext);
   return (
     <Modal
       aria-label={label}
-      visible={isOpen}
+      visible={isOpen && isAllowed}
       transparent
       animationType="fade"
       statusBarTranslucent

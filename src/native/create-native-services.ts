@@ -12,16 +12,19 @@ import { codeReader } from './code-reader';
 import { billing } from './billing';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
+import { deviceAuthentication } from './device-authentication';
 import { filePicker } from './file-picker';
 import { fileSystem, removeTemporaryFiles } from './file-system';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
+import { screenPrivacy } from './screen-privacy';
 import { secretStore } from './secret-store';
 import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
+import { thumbnails } from './thumbnails';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -48,6 +51,15 @@ export function createNativeServices(
     },
     get codeReader() {
       return codeReader;
+    },
+    get deviceAuthentication() {
+      return deviceAuthentication;
+    },
+    get screenPrivacy() {
+      return screenPrivacy;
+    },
+    get thumbnails() {
+      return thumbnails;
     },
     get speechRecognizer() {
       return speechRecognizer;

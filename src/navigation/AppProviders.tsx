@@ -10,6 +10,7 @@ import { ToastProvider } from '@/components/Toast';
 import { THEME } from '@/features/appearance/preferences';
 import { CatalogContext } from '@/features/catalog/catalog-context';
 import type { MiniAppManifest } from '@/features/catalog/manifest';
+import { useAliasedMiniApps } from '@/features/catalog/use-aliased-mini-apps';
 import { StartupScreen } from '@/screens/startup/StartupScreen';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
@@ -45,6 +46,17 @@ interface AppProvidersProps {
   children: React.ReactNode;
 }
 
+function CatalogProvider({
+  miniApps,
+  children,
+}: Omit<AppProvidersProps, 'services'>): React.JSX.Element {
+  return (
+    <CatalogContext.Provider value={useAliasedMiniApps(miniApps)}>
+      {children}
+    </CatalogContext.Provider>
+  );
+}
+
 export function AppProviders({
   services,
   miniApps,
@@ -73,11 +85,11 @@ export function AppProviders({
         <ServicesContext.Provider value={services}>
           {startup.store ? (
             <Provider store={startup.store}>
-              <CatalogContext.Provider value={miniApps}>
+              <CatalogProvider miniApps={miniApps}>
                 <PreferredTheme>
                   <ToastProvider>{children}</ToastProvider>
                 </PreferredTheme>
-              </CatalogContext.Provider>
+              </CatalogProvider>
             </Provider>
           ) : (
             <ThemeProvider scheme={systemScheme}>

@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { CodeReader } from './code-reader';
 import type { CrashReporter } from './crash-reporter';
 import type { Cryptography } from './cryptography';
+import type { DeviceAuthentication, ScreenPrivacy } from './device-security';
 import type { FilePicker, FileSystem } from './files';
 import type { Haptics } from './haptics';
 import type { Localization } from './localization';
@@ -17,6 +18,7 @@ import type { Sharing } from './sharing';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
+import type { Thumbnails } from './thumbnails';
 import type { NativeViews } from './views';
 
 export interface Services {
@@ -28,6 +30,7 @@ export interface Services {
   codeReader: CodeReader;
   crashReporter: CrashReporter;
   cryptography: Cryptography;
+  deviceAuthentication: DeviceAuthentication;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
@@ -36,10 +39,12 @@ export interface Services {
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
+  screenPrivacy: ScreenPrivacy;
   secretStore: SecretStore;
   sharing: Sharing;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
+  thumbnails: Thumbnails;
   views: NativeViews;
 }

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import type { LocalizedText } from '@/i18n/instance';
 import type { PermissionName } from '@/services/permissions';
+import type { Preference } from '@/store/preferences';
 import type { CATEGORY_COLORS } from '@/theme/tokens';
 import type {
   AccountDataSource,
@@ -22,6 +23,8 @@ export interface MiniAppManifest {
   category: Category;
   icon: LucideIcon;
   name: LocalizedText;
+  /** Replaces `name` everywhere while the preference is true. */
+  alias?: { name: LocalizedText; isEnabled: Preference<boolean> };
   /** Space-separated words, beyond the name, that find the mini-app. */
   keywords: LocalizedText;
   /** Disables network actions while offline, never the opening. */
