@@ -14,6 +14,10 @@ const SEEDERS: Seeder[] = [
   seedHoldings,
   seedProductivity,
 ];
+import { seedSecurity } from './security';
+import type { SeedContext, Seeder } from './seeder';
+
+const SEEDERS: Seeder[] = [seedExpenses, seedSecurity];
 
 export async function insertSampleData(
   services: Services,
@@ -21,6 +25,7 @@ export async function insertSampleData(
 ): Promise<void> {
   const now = services.clock.getNow();
   const context = {
+    services,
     size,
     now,
     today: toCalendarDate(now),

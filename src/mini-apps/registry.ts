@@ -42,6 +42,11 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./productivity/notes/manifest').manifest,
   require('./productivity/shopping-list/manifest').manifest,
   require('./productivity/tasks/manifest').manifest,
+  require('./security/authenticator/manifest').manifest,
+  require('./security/calculator-vault/manifest').manifest,
+  require('./security/ciphertext/manifest').manifest,
+  require('./security/password-generator/manifest').manifest,
+  require('./security/password-manager/manifest').manifest,
   require('./travel/travel-planner/manifest').manifest,
   require('./utilities/unit-converter/manifest').manifest,
 ];
