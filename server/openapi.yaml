@@ -587,12 +587,14 @@ components:
     AiJob:
       oneOf:
       - $ref: '#/components/schemas/BackgroundRemoverJob'
+      - $ref: '#/components/schemas/CalorieTrackerJob'
       - $ref: '#/components/schemas/CaptionGeneratorJob'
       - $ref: '#/components/schemas/ContractAnalyzerJob'
       - $ref: '#/components/schemas/CoverLetterWriterJob'
       - $ref: '#/components/schemas/EmailComposerJob'
       - $ref: '#/components/schemas/ImageGeneratorJob'
       - $ref: '#/components/schemas/InvestmentAdvisorJob'
+      - $ref: '#/components/schemas/JournalJob'
       - $ref: '#/components/schemas/LogoMakerJob'
       - $ref: '#/components/schemas/MusicComposerJob'
       - $ref: '#/components/schemas/PresentationMakerJob'
@@ -608,12 +610,14 @@ components:
         propertyName: miniAppId
         mapping:
           background-remover: '#/components/schemas/BackgroundRemoverJob'
+          calorie-tracker: '#/components/schemas/CalorieTrackerJob'
           caption-generator: '#/components/schemas/CaptionGeneratorJob'
           contract-analyzer: '#/components/schemas/ContractAnalyzerJob'
           cover-letter-writer: '#/components/schemas/CoverLetterWriterJob'
           email-composer: '#/components/schemas/EmailComposerJob'
           image-generator: '#/components/schemas/ImageGeneratorJob'
           investment-advisor: '#/components/schemas/InvestmentAdvisorJob'
+          journal: '#/components/schemas/JournalJob'
           logo-maker: '#/components/schemas/LogoMakerJob'
           music-composer: '#/components/schemas/MusicComposerJob'
           presentation-maker: '#/components/schemas/PresentationMakerJob'
@@ -819,6 +823,151 @@ components:
       required:
       - text
       - type
+    CalorieTrackerCreateJobRequest:
+      type: object
+      description: The members of a job request that do not depend on the tool.
+      properties:
+        miniAppId:
+          enum:
+          - calorie-tracker
+          type: string
+          description: '* `calorie-tracker` - calorie-tracker'
+          x-spec-enum-id: dbaebfdaa79eb86d
+        input:
+          $ref: '#/components/schemas/CalorieTrackerInputRequest'
+        fileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - input
+      - miniAppId
+    CalorieTrackerInput:
+      type: object
+      properties:
+        description:
+          type: string
+          default: ''
+          maxLength: 1000
+    CalorieTrackerInputRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          default: ''
+          maxLength: 1000
+    CalorieTrackerJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        miniAppId:
+          enum:
+          - calorie-tracker
+          type: string
+          description: '* `calorie-tracker` - calorie-tracker'
+          x-spec-enum-id: dbaebfdaa79eb86d
+        input:
+          $ref: '#/components/schemas/CalorieTrackerInput'
+        fileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        status:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          type: string
+          description: |-
+            * `queued` - queued
+            * `running` - running
+            * `done` - done
+            * `failed` - failed
+          x-spec-enum-id: edea750ce1b1fa81
+        output:
+          type:
+          - string
+          - 'null'
+        result:
+          oneOf:
+          - $ref: '#/components/schemas/CalorieTrackerResult'
+          - type: 'null'
+        outputFileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        errorCode:
+          enum:
+          - cancelled
+          - timeout
+          - queue_unavailable
+          - provider_error
+          - refused
+          - output_truncated
+          - output_invalid
+          - input_too_long
+          - file_expired
+          - file_unsupported
+          - file_not_utf8
+          - file_damaged
+          - file_encrypted
+          - file_without_text
+          - too_many_scanned_pages
+          - internal_error
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `cancelled` - cancelled
+            * `timeout` - timeout
+            * `queue_unavailable` - queue_unavailable
+            * `provider_error` - provider_error
+            * `refused` - refused
+            * `output_truncated` - output_truncated
+            * `output_invalid` - output_invalid
+            * `input_too_long` - input_too_long
+            * `file_expired` - file_expired
+            * `file_unsupported` - file_unsupported
+            * `file_not_utf8` - file_not_utf8
+            * `file_damaged` - file_damaged
+            * `file_encrypted` - file_encrypted
+            * `file_without_text` - file_without_text
+            * `too_many_scanned_pages` - too_many_scanned_pages
+            * `internal_error` - internal_error
+          x-spec-enum-id: fbfcf975b6b2c73e
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - errorCode
+      - fileKey
+      - id
+      - input
+      - miniAppId
+      - output
+      - outputFileKey
+      - result
+      - status
+    CalorieTrackerResult:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/MealItem'
+          maxItems: 20
+          title: Items
+          type: array
+      required:
+      - items
+      title: CalorieTrackerResult
+      type: object
     Caption:
       properties:
         text:
@@ -1491,12 +1640,14 @@ components:
     CreateAiJobRequest:
       oneOf:
       - $ref: '#/components/schemas/BackgroundRemoverCreateJobRequest'
+      - $ref: '#/components/schemas/CalorieTrackerCreateJobRequest'
       - $ref: '#/components/schemas/CaptionGeneratorCreateJobRequest'
       - $ref: '#/components/schemas/ContractAnalyzerCreateJobRequest'
       - $ref: '#/components/schemas/CoverLetterWriterCreateJobRequest'
       - $ref: '#/components/schemas/EmailComposerCreateJobRequest'
       - $ref: '#/components/schemas/ImageGeneratorCreateJobRequest'
       - $ref: '#/components/schemas/InvestmentAdvisorCreateJobRequest'
+      - $ref: '#/components/schemas/JournalCreateJobRequest'
       - $ref: '#/components/schemas/LogoMakerCreateJobRequest'
       - $ref: '#/components/schemas/MusicComposerCreateJobRequest'
       - $ref: '#/components/schemas/PresentationMakerCreateJobRequest'
@@ -1512,12 +1663,14 @@ components:
         propertyName: miniAppId
         mapping:
           background-remover: '#/components/schemas/BackgroundRemoverCreateJobRequest'
+          calorie-tracker: '#/components/schemas/CalorieTrackerCreateJobRequest'
           caption-generator: '#/components/schemas/CaptionGeneratorCreateJobRequest'
           contract-analyzer: '#/components/schemas/ContractAnalyzerCreateJobRequest'
           cover-letter-writer: '#/components/schemas/CoverLetterWriterCreateJobRequest'
           email-composer: '#/components/schemas/EmailComposerCreateJobRequest'
           image-generator: '#/components/schemas/ImageGeneratorCreateJobRequest'
           investment-advisor: '#/components/schemas/InvestmentAdvisorCreateJobRequest'
+          journal: '#/components/schemas/JournalCreateJobRequest'
           logo-maker: '#/components/schemas/LogoMakerCreateJobRequest'
           music-composer: '#/components/schemas/MusicComposerCreateJobRequest'
           presentation-maker: '#/components/schemas/PresentationMakerCreateJobRequest'
@@ -2329,6 +2482,165 @@ components:
       - expiresAt
       - id
       - status
+    JournalCreateJobRequest:
+      type: object
+      description: The members of a job request that do not depend on the tool.
+      properties:
+        miniAppId:
+          enum:
+          - journal
+          type: string
+          description: '* `journal` - journal'
+          x-spec-enum-id: 773c2a00bd058ebc
+        input:
+          $ref: '#/components/schemas/JournalInputRequest'
+        fileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - input
+      - miniAppId
+    JournalInput:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 20000
+        mood:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - mood
+      - text
+    JournalInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        mood:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - mood
+      - text
+    JournalJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        miniAppId:
+          enum:
+          - journal
+          type: string
+          description: '* `journal` - journal'
+          x-spec-enum-id: 773c2a00bd058ebc
+        input:
+          $ref: '#/components/schemas/JournalInput'
+        fileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        status:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          type: string
+          description: |-
+            * `queued` - queued
+            * `running` - running
+            * `done` - done
+            * `failed` - failed
+          x-spec-enum-id: edea750ce1b1fa81
+        output:
+          type:
+          - string
+          - 'null'
+        result:
+          oneOf:
+          - $ref: '#/components/schemas/JournalResult'
+          - type: 'null'
+        outputFileKey:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        errorCode:
+          enum:
+          - cancelled
+          - timeout
+          - queue_unavailable
+          - provider_error
+          - refused
+          - output_truncated
+          - output_invalid
+          - input_too_long
+          - file_expired
+          - file_unsupported
+          - file_not_utf8
+          - file_damaged
+          - file_encrypted
+          - file_without_text
+          - too_many_scanned_pages
+          - internal_error
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `cancelled` - cancelled
+            * `timeout` - timeout
+            * `queue_unavailable` - queue_unavailable
+            * `provider_error` - provider_error
+            * `refused` - refused
+            * `output_truncated` - output_truncated
+            * `output_invalid` - output_invalid
+            * `input_too_long` - input_too_long
+            * `file_expired` - file_expired
+            * `file_unsupported` - file_unsupported
+            * `file_not_utf8` - file_not_utf8
+            * `file_damaged` - file_damaged
+            * `file_encrypted` - file_encrypted
+            * `file_without_text` - file_without_text
+            * `too_many_scanned_pages` - too_many_scanned_pages
+            * `internal_error` - internal_error
+          x-spec-enum-id: fbfcf975b6b2c73e
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - errorCode
+      - fileKey
+      - id
+      - input
+      - miniAppId
+      - output
+      - outputFileKey
+      - result
+      - status
+    JournalResult:
+      properties:
+        needsHelp:
+          title: Needshelp
+          type: boolean
+        insight:
+          title: Insight
+          type: string
+      required:
+      - needsHelp
+      - insight
+      title: JournalResult
+      type: object
     LogoMakerCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.
@@ -2565,6 +2877,40 @@ components:
       - outputFileKey
       - result
       - status
+    MealItem:
+      properties:
+        name:
+          minLength: 1
+          title: Name
+          type: string
+        kcal:
+          maximum: 9999
+          minimum: 0
+          title: Kcal
+          type: integer
+        protein:
+          maximum: 999
+          minimum: 0
+          title: Protein
+          type: integer
+        carb:
+          maximum: 999
+          minimum: 0
+          title: Carb
+          type: integer
+        fat:
+          maximum: 999
+          minimum: 0
+          title: Fat
+          type: integer
+      required:
+      - name
+      - kcal
+      - protein
+      - carb
+      - fat
+      title: MealItem
+      type: object
     MusicComposerCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.

@@ -11,6 +11,7 @@ import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
 import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
+import { FakeStepCounter } from '../stand-ins/fake-step-counter';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -24,6 +25,7 @@ import {
   browserSpeechSynthesizer,
 } from './browser-media';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
 import type { PreviewParameters } from './parameters';
 
 export interface PreviewServices extends Services {
@@ -99,7 +101,9 @@ export function createPreviewServices(
     codeReader: browserCodeReader,
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: browserSpeechSynthesizer,
+    stepCounter: new FakeStepCounter(),
     views: {
+      PdfViewer: BrowserPdfViewer,
       CodeCamera: camera.CodeCamera,
       DateTimePicker: BrowserDateTimePicker,
     },

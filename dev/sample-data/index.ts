@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
+import { seedHealth } from './health';
 import { seedProductivity } from './productivity';
 import type { SeedContext, Seeder } from './seeder';
 
@@ -12,6 +13,7 @@ const SEEDERS: Seeder[] = [
   seedExpenses,
   seedBills,
   seedHoldings,
+  seedHealth,
   seedProductivity,
 ];
 

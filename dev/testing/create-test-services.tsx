@@ -20,6 +20,7 @@ import {
   FakeSecretStore,
   MemoryStorage,
 } from '../stand-ins/fake-storage';
+import { FakeStepCounter } from '../stand-ins/fake-step-counter';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';
@@ -145,7 +146,9 @@ export function createTestServices() {
       openUrl: jest.fn(async () => {}),
     },
     sqlDriver: new SqlJsDriver(sqlJs),
+    stepCounter: new FakeStepCounter(),
     views: {
+      PdfViewer: () => null,
       CodeCamera: camera.CodeCamera,
       DateTimePicker: TestDateTimePicker,
     },

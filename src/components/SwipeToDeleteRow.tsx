@@ -7,7 +7,6 @@ import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwipeToDeleteRowProps extends ListRowProps {
-  onPress(): void;
   onDelete(): void;
 }
 
@@ -42,7 +41,7 @@ export function SwipeToDeleteRow({
       <View className="bg-card">
         <ListRow
           {...rowProps}
-          onPress={() => !isSwiped.current && onPress()}
+          onPress={() => !isSwiped.current && onPress?.()}
           accessibilityActions={[{ name: 'delete', label: t('delete') }]}
           onAccessibilityAction={event =>
             event.nativeEvent.actionName === 'delete' && onDelete()

@@ -22,6 +22,7 @@ import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
+import { stepCounter } from './step-counter';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -71,7 +72,9 @@ export function createNativeServices(
     secretStore,
     sharing,
     sqlDriver,
+    stepCounter,
     views: {
+      PdfViewer: lazy(() => import('./PdfViewer')),
       CodeCamera: lazy(() => import('./CodeCamera')),
       DateTimePicker: lazy(() => import('./DateTimePicker')),
     },

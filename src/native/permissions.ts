@@ -36,11 +36,13 @@ function getNativePermission(
     Platform.OS === 'ios'
       ? {
           camera: IOS.CAMERA,
+          motion: IOS.MOTION,
           microphone: IOS.MICROPHONE,
           speech: IOS.SPEECH_RECOGNITION,
         }
       : {
           camera: ANDROID.CAMERA,
+          motion: ANDROID.ACTIVITY_RECOGNITION,
           microphone: ANDROID.RECORD_AUDIO,
           speech: ANDROID.RECORD_AUDIO,
         };

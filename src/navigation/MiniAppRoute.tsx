@@ -7,6 +7,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useLoaded } from '@/components/use-loaded';
+import { AppLock } from '@/features/app-lock/AppLock';
+import { useIsProtected } from '@/features/app-lock/optional-lock';
 import {
   getMiniAppColor,
   OpenMiniAppContext,
@@ -24,29 +26,14 @@ import { useTranslate } from './locales';
 
 interface MiniAppProps {
   manifest: MiniAppManifest;
-  recordId?: string;
 }
 
-function LoadedMiniApp({
-  manifest,
-  recordId,
-}: MiniAppProps): React.JSX.Element {
+function LoadedMiniApp({ manifest }: MiniAppProps): React.ReactNode {
   const MiniApp = useLoaded(manifest.loadScreen);
-  const openMiniApp = useMemo(
-    () => ({ manifest, recordId }),
-    [manifest, recordId],
-  );
-  return (
-    <OpenMiniAppContext.Provider value={openMiniApp}>
-      {MiniApp && <MiniApp />}
-    </OpenMiniAppContext.Provider>
-  );
+  return MiniApp && <MiniApp />;
 }
 
-function GuardedMiniApp({
-  manifest,
-  recordId,
-}: MiniAppProps): React.JSX.Element {
+function GuardedMiniApp({ manifest }: MiniAppProps): React.JSX.Element {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
   const language = useLanguage();
@@ -76,7 +63,7 @@ function GuardedMiniApp({
         </Screen>
       )}
     >
-      <LoadedMiniApp manifest={manifest} recordId={recordId} />
+      <LoadedMiniApp manifest={manifest} />
     </ErrorBoundary>
   );
 }
@@ -86,7 +73,13 @@ export function MiniAppRoute({
 }: RootScreenProps<'MiniApp'>): React.JSX.Element {
   const t = useTranslate();
   const manifest = useMiniApp(route.params.id);
-  if (!manifest) {
+  const { recordId } = route.params;
+  const openMiniApp = useMemo(
+    () => manifest && { manifest, recordId },
+    [manifest, recordId],
+  );
+  const isProtected = useIsProtected(route.params.id);
+  if (!openMiniApp) {
     return (
       <Screen>
         <EmptyState
@@ -98,7 +91,11 @@ export function MiniAppRoute({
       </Screen>
     );
   }
+  const content = <GuardedMiniApp manifest={openMiniApp.manifest} />;
+  // The lock also covers the Paywall, which offers an export.
   return (
-    <GuardedMiniApp manifest={manifest} recordId={route.params.recordId} />
+    <OpenMiniAppContext.Provider value={openMiniApp}>
+      {isProtected ? <AppLock>{content}</AppLock> : content}
+    </OpenMiniAppContext.Provider>
   );
 }

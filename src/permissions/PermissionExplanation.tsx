@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Footprints from 'lucide-react-native/icons/footprints';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import React from 'react';
 import { Banner } from '@/components/Banner';
@@ -15,6 +16,7 @@ const ICONS: Record<PermissionName, LucideIcon> = {
   camera: CameraOff,
   microphone: MicOff,
   speech: MicOff,
+  motion: Footprints,
   notifications: BellOff,
 };
 

@@ -19,6 +19,11 @@ const en = {
     message:
       'Sundry needs speech recognition to turn your voice into text. Turn it on in Settings.',
   },
+  motion: {
+    title: 'Motion access is off',
+    message:
+      'Sundry needs your motion activity to count steps. Turn it on in Settings.',
+  },
   unavailable: "This isn't available on your device",
 };
 
@@ -42,6 +47,11 @@ const de: typeof en = {
     title: 'Spracherkennung ist aus',
     message:
       'Sundry braucht die Spracherkennung, um Gesprochenes aufzuschreiben. Erlaube sie in den Einstellungen.',
+  },
+  motion: {
+    title: 'Kein Zugriff auf Bewegungsdaten',
+    message:
+      'Sundry braucht deine Bewegungsdaten, um Schritte zu zählen. Erlaube den Zugriff in den Einstellungen.',
   },
   unavailable: 'Das ist auf deinem Gerät nicht verfügbar',
 };

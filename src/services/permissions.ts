@@ -1,6 +1,7 @@
 export type PermissionName =
   | 'camera'
   | 'microphone'
+  | 'motion'
   | 'notifications'
   | 'speech';
 

@@ -17,6 +17,7 @@ import type { Sharing } from './sharing';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
+import type { StepCounter } from './step-counter';
 import type { NativeViews } from './views';
 
 export interface Services {
@@ -41,5 +42,6 @@ export interface Services {
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
+  stepCounter: StepCounter;
   views: NativeViews;
 }

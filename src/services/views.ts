@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ScannedCode } from './code-reader';
+import type { LocalFile } from './files';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -16,8 +17,15 @@ export interface CodeCameraProps {
   onError(error: unknown): void;
 }
 
+export interface PdfViewerProps {
+  file: LocalFile;
+  onError(error: unknown): void;
+}
+
 /** Native views, each wrapped in `lazy()`. */
 export interface NativeViews {
+  /** Fills its parent. */
+  PdfViewer: ComponentType<PdfViewerProps>;
   /** Fills its parent. Needs the camera permission. */
   CodeCamera: ComponentType<CodeCameraProps>;
   /** A dialog that is open while it is mounted. */

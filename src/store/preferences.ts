@@ -6,6 +6,8 @@ import {
 } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { readJsonItem } from '@/services/storage';
+import type { Services } from '@/services/services';
+import { baseApi } from './base-api';
 import { rootReducer, type RootState } from './root-reducer';
 import { type AppThunk, useAppDispatch, useAppSelector } from './store';
 
@@ -66,6 +68,8 @@ export function savePreference<Value>(
       PREFERENCES_STORAGE_KEY,
       JSON.stringify(selectSlice(getState())),
     );
+    // Goals and reminder settings are preferences too.
+    dispatch(baseApi.util.invalidateTags(['AnyRecord']));
   };
 }
 
@@ -79,4 +83,18 @@ export function usePreference<Value>(
     [dispatch, preference],
   );
   return [value, setValue];
+}
+
+/** For code without the store, such as a manifest's contributions. */
+export async function readStoredPreference<Value>(
+  { keyValueStore }: Services,
+  preference: Preference<Value>,
+): Promise<Value> {
+  const values = await readJsonItem<PreferenceValues>(
+    keyValueStore,
+    PREFERENCES_STORAGE_KEY,
+  );
+  return (
+    (values?.[preference.key] as Value | undefined) ?? preference.defaultValue
+  );
 }

@@ -1,4 +1,7 @@
 import { baseApi } from '@/store/base-api';
+import { selectPreference } from '@/store/preferences';
+import type { RootState } from '@/store/root-reducer';
+import { PROTECTED_MINI_APP_IDS } from '../app-lock/optional-lock';
 import {
   collectContributions,
   type WithMiniAppId,
@@ -15,12 +18,18 @@ export const { useSearchRecordsQuery } = baseApi.injectEndpoints({
     searchRecords: build.query<WithMiniAppId<SearchResult>[], string>({
       query: query => (dependencies, state) => {
         const context = createContributionContext(dependencies, state);
+        const protectedIds = selectPreference(
+          state as RootState,
+          PROTECTED_MINI_APP_IDS,
+        );
         return collectContributions(dependencies, async miniApp =>
-          (await miniApp.loadSearch?.())?.(
-            context,
-            query,
-            MAX_RESULTS_PER_SOURCE,
-          ),
+          protectedIds.includes(miniApp.id)
+            ? []
+            : (await miniApp.loadSearch?.())?.(
+                context,
+                query,
+                MAX_RESULTS_PER_SOURCE,
+              ),
         );
       },
       providesTags: ['AnyRecord'],

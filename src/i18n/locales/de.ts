@@ -45,6 +45,15 @@ export const de: typeof en = {
   rateLimited_one: 'Zu viele Anfragen. Versuche es in einer Minute erneut.',
   rateLimited_other:
     'Zu viele Anfragen. Versuche es in {{count}} Minuten erneut.',
+  lastSevenDays: 'Letzte 7 Tage',
+  average: 'Schnitt {{value}}',
+  ratings: {
+    awful: 'Mies',
+    poor: 'Schlecht',
+    okay: 'Okay',
+    good: 'Gut',
+    great: 'Sehr gut',
+  },
   errors: {
     unknown: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
     offline: 'Du bist offline',

@@ -42,6 +42,15 @@ export const en = {
   yesterday: 'Yesterday',
   rateLimited_one: 'Too many requests. Try again in a minute.',
   rateLimited_other: 'Too many requests. Try again in {{count}} minutes.',
+  lastSevenDays: 'Last 7 days',
+  average: 'Average {{value}}',
+  ratings: {
+    awful: 'Awful',
+    poor: 'Poor',
+    okay: 'Okay',
+    good: 'Good',
+    great: 'Great',
+  },
   errors: {
     unknown: 'Something went wrong. Please try again.',
     offline: "You're offline",

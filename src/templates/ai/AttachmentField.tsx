@@ -31,6 +31,7 @@ const MIME_TYPES = {
     'image/png',
   ],
   photo: ['image/jpeg', 'image/png', 'image/webp'],
+  scan: ['application/pdf', 'image/jpeg', 'image/png'],
   audio: ['audio/*'],
 };
 

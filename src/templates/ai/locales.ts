@@ -22,6 +22,7 @@ const en = {
   attach: {
     document: 'Attach a file or photo',
     photo: 'Add a photo',
+    scan: 'Add a PDF or photo',
     audio: 'Choose a recording',
   },
   attachLimit: 'Up to 10 MB',
@@ -80,6 +81,7 @@ const de: typeof en = {
   attach: {
     document: 'Datei oder Foto anhängen',
     photo: 'Foto hinzufügen',
+    scan: 'PDF oder Foto hinzufügen',
     audio: 'Aufnahme wählen',
   },
   attachLimit: 'Bis 10 MB',
