@@ -25,6 +25,7 @@ import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
 import { thumbnails } from './thumbnails';
+import { stepCounter } from './step-counter';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -83,7 +84,9 @@ export function createNativeServices(
     secretStore,
     sharing,
     sqlDriver,
+    stepCounter,
     views: {
+      PdfViewer: lazy(() => import('./PdfViewer')),
       CodeCamera: lazy(() => import('./CodeCamera')),
       DateTimePicker: lazy(() => import('./DateTimePicker')),
     },

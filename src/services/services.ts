@@ -19,6 +19,7 @@ import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { Thumbnails } from './thumbnails';
+import type { StepCounter } from './step-counter';
 import type { NativeViews } from './views';
 
 export interface Services {
@@ -46,5 +47,6 @@ export interface Services {
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
   thumbnails: Thumbnails;
+  stepCounter: StepCounter;
   views: NativeViews;
 }
