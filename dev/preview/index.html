@@ -29,6 +29,10 @@
       textarea:focus {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       #date-time-picker {
         padding: 14px;
         border-radius: 14px;

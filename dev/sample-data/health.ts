@@ -39,13 +39,11 @@ export const seedHealth: Seeder = async ({ database, size, today }) => {
   await insertRows(
     database,
     stepDays,
-    days
-      .slice(7)
-      .map(({ date, variation }) => ({
-        date,
-        steps: 5000 + variation * 1700,
-        goal: 10_000,
-      })),
+    days.slice(7).map(({ date, variation }) => ({
+      date,
+      steps: 5000 + variation * 1700,
+      goal: 10_000,
+    })),
   );
   await insertRows(
     database,

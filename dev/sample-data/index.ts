@@ -7,6 +7,7 @@ import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
 import { seedHealth } from './health';
 import { seedProductivity } from './productivity';
+import { seedSecurity } from './security';
 import type { SeedContext, Seeder } from './seeder';
 
 const SEEDERS: Seeder[] = [
@@ -15,11 +16,8 @@ const SEEDERS: Seeder[] = [
   seedHoldings,
   seedHealth,
   seedProductivity,
+  seedSecurity,
 ];
-import { seedSecurity } from './security';
-import type { SeedContext, Seeder } from './seeder';
-
-const SEEDERS: Seeder[] = [seedExpenses, seedSecurity];
 
 export async function insertSampleData(
   services: Services,

@@ -84,7 +84,9 @@ test('a protected Journal is left out of search', async ({ page }) => {
   await openApp(page, '/apps/journal', { account: 'pro', data: 'sample' });
   await getButton(page, 'More').click();
   await getButton(page, 'Protect with app lock').click();
-  await getText(page, /PIN/).first().waitFor();
+  await page.waitForFunction(
+    "localStorage['async-storage:preferences'].includes('protectedMiniAppIds')",
+  );
   await page.goto('/');
   await page.getByRole('textbox').fill('cleared my head');
   await expect(getText(page, 'No matches')).toBeVisible();

@@ -7,7 +7,9 @@ import {
   stat,
   exists,
   mkdir,
+  readDir,
   readFile,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -17,6 +19,9 @@ import { cryptography } from './cryptography';
 
 // react-native-share can expose only the cache directory to other apps.
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/temporary`;
+// Our directory, and the copies that the pickers make before they are moved into it.
+const TEMPORARY_NAME_PATTERN =
+  /^(temporary$|[0-9a-f]{8}-[0-9a-f-]{27}|rn_image_picker)|-Inbox$/i;
 const STORAGE_DIRECTORY = `${DocumentDirectoryPath}/files`;
 
 export function toPath(uri: string): string {
@@ -35,8 +40,18 @@ export async function createTemporaryPath(name: string): Promise<string> {
 }
 
 /** Called at launch, so that picked and exported files do not stay on disk unencrypted. */
-export function removeTemporaryFiles(): Promise<void> {
-  return removePath(TEMPORARY_DIRECTORY);
+export async function removeTemporaryFiles(): Promise<void> {
+  // Both names are the same directory on Android.
+  for (const directory of new Set([
+    CachesDirectoryPath,
+    TemporaryDirectoryPath,
+  ])) {
+    for (const { name, path } of await readDir(directory)) {
+      if (TEMPORARY_NAME_PATTERN.test(name)) {
+        await removePath(path);
+      }
+    }
+  }
 }
 
 async function removePath(path: string): Promise<void> {

@@ -83,6 +83,91 @@ CREATE TABLE `portfolio_snapshots` (
 	`currency` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `meditation_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`practice_id` text NOT NULL,
+	`date` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`ends_at` integer NOT NULL,
+	`is_finished` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `meditation_sessions_order` ON `meditation_sessions` (`date`,`started_at`);--> statement-breakpoint
+CREATE TABLE `step_counter_readings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`counter` integer NOT NULL,
+	`boot_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `step_days` (
+	`date` text PRIMARY KEY NOT NULL,
+	`steps` integer NOT NULL,
+	`goal` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sleep_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`bed_at` integer NOT NULL,
+	`wake_at` integer NOT NULL,
+	`quality` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sleep_logs_order` ON `sleep_logs` (`date`,`wake_at`);--> statement-breakpoint
+CREATE TABLE `meals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`title` text NOT NULL,
+	`items` text NOT NULL,
+	`kcal` integer NOT NULL,
+	`protein` integer NOT NULL,
+	`carb` integer NOT NULL,
+	`fat` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `meals_order` ON `meals` (`date`,`created_at`);--> statement-breakpoint
+CREATE TABLE `vitals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`value` text NOT NULL,
+	`unit` text NOT NULL,
+	`at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `vitals_order` ON `vitals` (`type`,`at`);--> statement-breakpoint
+CREATE TABLE `journal_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`mood` integer NOT NULL,
+	`text` text NOT NULL,
+	`ai_insight` text,
+	`needs_help` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `journal_entries_order` ON `journal_entries` (`date`,`created_at`);--> statement-breakpoint
+CREATE TABLE `medical_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`file_key` text NOT NULL,
+	`file_name` text NOT NULL,
+	`mime_type` text NOT NULL,
+	`encryption_key` text NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `medical_records_order` ON `medical_records` (`date`,`id`);--> statement-breakpoint
+CREATE TABLE `drinks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`at` integer NOT NULL,
+	`amount_ml` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `drinks_order` ON `drinks` (`date`,`at`);--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -195,6 +280,35 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_due` ON `tasks` (`done`,`due_at`);--> statement-breakpoint
+CREATE TABLE `totp_accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`issuer` text NOT NULL,
+	`label` text NOT NULL,
+	`secret_ref` text NOT NULL,
+	`algorithm` text NOT NULL,
+	`digits` integer NOT NULL,
+	`period` integer NOT NULL,
+	`counter` integer
+);
+--> statement-breakpoint
+CREATE TABLE `vault_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`local_path` text NOT NULL,
+	`added_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `credentials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`site` text NOT NULL,
+	`username` text NOT NULL,
+	`secret_ref` text NOT NULL,
+	`fingerprint` text NOT NULL,
+	`is_weak` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `career_profiles` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
