@@ -22,7 +22,7 @@ export const { useSearchRecordsQuery } = baseApi.injectEndpoints({
           state as RootState,
           PROTECTED_MINI_APP_IDS,
         );
-        return collectContributions(dependencies, async miniApp =>
+        return collectContributions<SearchResult>(dependencies, async miniApp =>
           protectedIds.includes(miniApp.id)
             ? []
             : (await miniApp.loadSearch?.())?.(

@@ -8,6 +8,7 @@ import { formatYaml, readYamlData, writeYamlData } from './yaml-data';
 
 const SEEDED = { seed: 20270111, numRuns: 200 };
 const tidyYaml = text => finishSteps(formatYaml(text, 2));
+const writeYaml = value => finishSteps(writeYamlData(value));
 const readJson = text => finishSteps(readJsonData(text));
 const convertYamlToJson = text =>
   writeJsonData(finishSteps(readYamlData(text)));
@@ -67,7 +68,7 @@ describe('conversion', () => {
   it('takes any JSON to YAML and back', () => {
     fc.assert(
       fc.property(fc.json(), text => {
-        expect(convertYamlToJson(writeYamlData(readJson(text)))).toBe(text);
+        expect(convertYamlToJson(writeYaml(readJson(text)))).toBe(text);
       }),
       SEEDED,
     );
@@ -75,7 +76,7 @@ describe('conversion', () => {
 
   it('keeps the spelling of numbers and quotes ambiguous strings in YAML', () => {
     expect(
-      writeYamlData(readJson('{"id":9007199254740993,"v":1.10,"c":"no"}')),
+      writeYaml(readJson('{"id":9007199254740993,"v":1.10,"c":"no"}')),
     ).toBe('id: 9007199254740993\nv: 1.10\nc: "no"\n');
   });
 

@@ -1,3 +1,4 @@
+import chunk from 'lodash-es/chunk';
 import {
   Composer,
   type CST,
@@ -17,6 +18,7 @@ import type { Steps } from '../batches';
 import { getTextPosition } from '../text-position';
 import { buildMap, DataError, type DataValue, RawNumber } from './data-value';
 
+const ITEMS_PER_STEP = 100;
 const STRING_TAG = 'tag:yaml.org,2002:str';
 const JSON_NUMBER_PATTERN = /^-?(0|[1-9]\d*)(\.\d+)?([eE][+-]?\d+)?$/;
 
@@ -152,11 +154,25 @@ export function* readYamlData(text: string): Steps<DataValue> {
 }
 
 /** Quotes strings, such as `no`, that YAML 1.1 would read as another type. */
-export function writeYamlData(value: DataValue): string {
+function stringifyValue(value: DataValue): string {
   return stringify(value, {
     customTags: tags => [RAW_NUMBER_TAG, ...tags],
     compat: 'yaml-1.1',
     lineWidth: 0,
     aliasDuplicateObjects: false,
   });
+}
+
+/** Pauses between the items of a top-level list. */
+export function* writeYamlData(value: DataValue): Steps<string> {
+  const parts =
+    Array.isArray(value) && value.length > 0
+      ? chunk(value, ITEMS_PER_STEP)
+      : [value];
+  let output = '';
+  for (const [index, part] of parts.entries()) {
+    output += stringifyValue(part);
+    yield index / parts.length;
+  }
+  return output;
 }

@@ -44,6 +44,9 @@ export async function writeData(
       : { text };
   }
   return {
-    text: format === 'yaml' ? writeYamlData(value) : writeCsvData(value),
+    text:
+      format === 'yaml'
+        ? await runSteps(writeYamlData(value), control)
+        : writeCsvData(value),
   };
 }

@@ -25,6 +25,12 @@ it.each([
   expect(tidyText(text)).toBe(text);
 });
 
+it('tidies a document that spans several windows', () => {
+  const section = '## Title\n\n- one\n\n- two\n\n```\n#  code\n\n\n```';
+  const sections = Array(5000).fill(section);
+  expect(tidyText(sections.join('\n\n\n'))).toBe(`${sections.join('\n\n')}\n`);
+});
+
 it('keeps the rendered HTML and is idempotent', () => {
   const blocks = fc.constantFrom(
     '#  One',

@@ -1,6 +1,7 @@
 import { Lexer, type MarkedToken } from 'marked';
 import type { Steps } from '@/lib/batches';
 
+const WINDOW_LENGTH = 64 * 1024;
 const FRONT_MATTER_PATTERN = /^---\n[^\n][^]*?\n---\n/;
 // An escaped pipe stays inside its cell.
 const CELL_SEPARATOR_PATTERN = /(?<=(?:^|[^\\])(?:\\\\)*)\|/;
@@ -36,6 +37,25 @@ function alignTable(source: string): string {
     .join('\n');
 }
 
+/** Lexes a window at a time. Its last blocks may be cut off, so they are lexed again with the next. */
+function* lexBlocks(text: string): Generator<MarkedToken> {
+  let offset = 0;
+  let windowLength = WINDOW_LENGTH;
+  while (offset + windowLength < text.length) {
+    const tokens = new Lexer()
+      .blockTokens(text.slice(offset, offset + windowLength), [])
+      .slice(0, -3) as MarkedToken[];
+    const source = tokens.map(token => token.raw).join('');
+    if (source !== '' && text.startsWith(source, offset)) {
+      yield* tokens;
+      offset += source.length;
+    } else {
+      windowLength *= 2;
+    }
+  }
+  yield* new Lexer().blockTokens(text.slice(offset), []) as MarkedToken[];
+}
+
 function formatBlock(token: MarkedToken): string {
   const source = token.raw.replace(/^\n+|\n+$/g, '');
   // A heading that spans lines, or ends in #, would change its text as a single # line.
@@ -55,7 +75,7 @@ export function* tidyMarkdown(input: string): Steps<string> {
   const body = text.slice(frontMatter.length);
   const blocks = frontMatter ? [frontMatter.trimEnd()] : [];
   let offset = 0;
-  for (const token of new Lexer().blockTokens(body, []) as MarkedToken[]) {
+  for (const token of lexBlocks(body)) {
     // The lexer emits no token for a repeated link definition; text without a token is kept.
     const start = body.indexOf(token.raw, offset);
     if (start === -1) {

@@ -1,7 +1,6 @@
 import { sumByDate } from '@/db/daily-totals';
 import type { TodaySource } from '@/features/catalog/contributions';
 import { createTableExport } from '@/features/export/create-table-export';
-import { listEntries } from '@/features/history/repository';
 import { getCurrentFormatters } from '@/i18n/translations';
 import { addDays } from '@/lib/dates';
 import { readStoredPreference } from '@/store/preferences';

@@ -20,7 +20,7 @@ import { useDeleteWithUndo } from '@/templates/tracker/use-delete-with-undo';
 import { api } from './api';
 import { useTranslate } from './locales';
 import { MealEstimator } from './MealEstimator';
-import { NUTRIENTS } from './nutrition';
+import { NUTRIENTS, sumNutrition } from './nutrition';
 import type { MealScreenProps } from './routes';
 
 type ItemValues = Record<keyof Schemas['MealItem'], string>;

@@ -1,6 +1,10 @@
 import { between, desc, eq, sql } from 'drizzle-orm';
 import { OFFSET_PAGING, PAGE_SIZE } from '@/db/paging';
-import type { CalendarDate, CalendarMonth } from '@/lib/dates';
+import {
+  type CalendarDate,
+  type CalendarMonth,
+  getMonthRange,
+} from '@/lib/dates';
 import { baseApi } from '@/store/base-api';
 import { journalEntries, type JournalEntry } from './schema';
 

@@ -1,7 +1,6 @@
 import { sumByDate } from '@/db/daily-totals';
 import type { TodaySource } from '@/features/catalog/contributions';
 import { createTableExport } from '@/features/export/create-table-export';
-import { listEntries } from '@/features/history/repository';
 import { addDays } from '@/lib/dates';
 import { readStoredPreference } from '@/store/preferences';
 import { formatLiters, GOAL_ML } from './goal';
