@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "plans",
     "files",
     "ai",
+    "travel_offers",
     "families",
     "billing",
     "market_data",
@@ -176,6 +177,7 @@ CHAT_MAX_INPUT_CHARACTERS = env.int("CHAT_MAX_INPUT_CHARACTERS", default=60_000)
 CHAT_MAX_OUTPUT_TOKENS = env.int("CHAT_MAX_OUTPUT_TOKENS", default=4096)
 RATES_PROVIDER = ProviderSettings.read_environment(env, "RATES")
 PRICES_PROVIDER = ProviderSettings.read_environment(env, "PRICES")
+TRAVEL_PROVIDER = ProviderSettings.read_environment(env, "TRAVEL")
 AI_JOB_TIMEOUT = timedelta(seconds=60)
 
 # Stores. Purchases of a store that is not configured get a 503.

@@ -36,6 +36,7 @@ def load_environment(*, database_suffix: str = "") -> None:
         "EMAIL_URL": f"smtp://127.0.0.1:{os.environ.setdefault('SMTP_PORT', '8026')}",
         "RATES_API_URL": stand_in_url,
         "PRICES_API_URL": stand_in_url,
+        "TRAVEL_API_URL": stand_in_url,
         "CHAT_API_URL": f"{stand_in_url}/v1",
         "IMAGE_API_URL": f"{stand_in_url}/v1",
         "TRANSCRIPTION_API_URL": f"{stand_in_url}/v1",
