@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from travel_offers.views import FlightListView, HotelListView
+
+urlpatterns = [
+    path("travel/flights", FlightListView.as_view()),
+    path("travel/hotels", HotelListView.as_view()),
+]
