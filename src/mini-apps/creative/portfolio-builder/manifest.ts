@@ -6,9 +6,15 @@ export const manifest: MiniAppManifest = {
   category: 'creative',
   icon: LayoutTemplate,
   name: { en: 'Portfolio Builder', de: 'Portfolio' },
-  keywords: { en: 'showcase projects website work', de: 'mappe projekte webseite arbeiten' },
+  keywords: {
+    en: 'showcase projects website work',
+    de: 'mappe projekte webseite arbeiten',
+  },
   requiresNetwork: false,
   permissions: [],
   accepts: ['image'],
-  loadScreen: async () => (await import('./PortfolioBuilderScreen')).PortfolioBuilderScreen,
+  loadScreen: async () => (await import('./PortfolioStack')).PortfolioStack,
+  loadSearch: async () => (await import('./contributions')).searchProjects,
+  loadExport: async () => (await import('./contributions')).exportSource,
+  loadAttachments: async () => (await import('./contributions')).listImages,
 };

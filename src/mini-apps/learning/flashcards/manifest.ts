@@ -6,8 +6,14 @@ export const manifest: MiniAppManifest = {
   category: 'learning',
   icon: Layers,
   name: { en: 'Flashcards', de: 'Karteikarten' },
-  keywords: { en: 'study anki memorize deck', de: 'lernen anki stapel wiederholen' },
+  keywords: {
+    en: 'study anki memorize deck',
+    de: 'lernen anki stapel wiederholen',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./FlashcardsScreen')).FlashcardsScreen,
+  loadScreen: async () => (await import('./FlashcardStack')).FlashcardStack,
+  loadSearch: async () => (await import('./contributions')).searchCards,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

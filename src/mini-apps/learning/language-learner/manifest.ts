@@ -6,8 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'learning',
   icon: GraduationCap,
   name: { en: 'Language Learner', de: 'Sprachen lernen' },
-  keywords: { en: 'spanish french german vocabulary lesson', de: 'spanisch französisch deutsch vokabeln lektion' },
+  keywords: {
+    en: 'spanish french german vocabulary lesson',
+    de: 'spanisch französisch deutsch vokabeln lektion',
+  },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./LanguageLearnerScreen')).LanguageLearnerScreen,
+  loadScreen: async () => (await import('./LanguageStack')).LanguageStack,
+  loadToday: async () => (await import('./contributions')).todaySource,
+  loadExport: async () => (await import('./contributions')).exportSource,
 };

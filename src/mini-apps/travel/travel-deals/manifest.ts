@@ -6,8 +6,11 @@ export const manifest: MiniAppManifest = {
   category: 'travel',
   icon: Plane,
   name: { en: 'Travel Deals', de: 'Reiseangebote' },
-  keywords: { en: 'flights hotels cheap booking', de: 'flüge hotels günstig buchen' },
+  keywords: {
+    en: 'flights hotels cheap booking',
+    de: 'flüge hotels günstig buchen',
+  },
   requiresNetwork: true,
   permissions: [],
-  loadScreen: async () => (await import('./TravelDealsScreen')).TravelDealsScreen,
+  loadScreen: async () => (await import('./DealStack')).DealStack,
 };
