@@ -70,7 +70,7 @@ defineScene('world-clock-empty', CLOCK);
 defineScene('world-clock-cities', {
   ...CLOCK,
   async prepare(page) {
-    for (const name of ['New York', 'Berlin', 'Mumbai']) {
+    for (const name of ['New York', 'Berlin', 'Reykjavik']) {
       await chooseCity(page, 'Add a city', name);
     }
   },

@@ -3,6 +3,8 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import Plane from 'lucide-react-native/icons/plane';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import React, { useState } from 'react';
@@ -16,7 +18,6 @@ import { InputRow } from '@/components/InputRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SelectRow } from '@/components/SelectSheet';
 import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
 import { MiniAppScreen } from '@/features/catalog/MiniAppScreen';
@@ -28,6 +29,7 @@ import { useToday } from '@/services/use-today';
 import { useIsOnline } from '@/store/connectivity';
 import { usePreference } from '@/store/preferences';
 import { CATEGORY_COLORS } from '@/theme/tokens';
+import { CitySelectRow } from './CitySelectRow';
 import { describeTrip } from './describe-trip';
 import { useTranslate } from './locales';
 import type { DealScreenProps } from './routes';
@@ -35,7 +37,6 @@ import {
   describeRoute,
   hasEndDate,
   KINDS,
-  listCityOptions,
   MAX_RECENT_SEARCH_COUNT,
   RECENT_SEARCHES,
   type TripSearch,
@@ -67,7 +68,6 @@ export function TripSearchScreen({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const errors = isSubmitted ? validateSearch(search, today) : {};
   const isFlights = search.kind === 'flights';
-  const cityOptions = listCityOptions(language);
   const updateSearch = (change: Partial<TripSearch>): void =>
     setSearch({ ...search, ...change });
 
@@ -108,15 +108,15 @@ export function TripSearchScreen({
       />
       {isFlights ? (
         <RowGroup>
-          <SelectRow
+          <CitySelectRow
             label={t('origin')}
-            options={cityOptions}
+            icon={PlaneTakeoff}
             value={search.origin}
             onChange={origin => updateSearch({ origin })}
           />
-          <SelectRow
+          <CitySelectRow
             label={t('destination')}
-            options={cityOptions}
+            icon={PlaneLanding}
             value={search.destination}
             onChange={destination => updateSearch({ destination })}
           />

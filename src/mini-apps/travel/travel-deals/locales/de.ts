@@ -6,6 +6,7 @@ export const de: typeof en = {
   search: { flights: 'Flüge suchen', hotels: 'Hotels suchen' },
   origin: 'Von',
   destination: 'Nach',
+  chooseCity: 'Stadt wählen',
   location: 'Stadt oder Region',
   startDate: { flights: 'Hinflug', hotels: 'Anreise' },
   endDate: { flights: 'Rückflug', hotels: 'Abreise' },

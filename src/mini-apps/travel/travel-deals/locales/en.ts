@@ -4,6 +4,7 @@ export const en = {
   search: { flights: 'Search flights', hotels: 'Search hotels' },
   origin: 'From',
   destination: 'To',
+  chooseCity: 'Choose a city',
   location: 'City or region',
   startDate: { flights: 'Depart', hotels: 'Check-in' },
   endDate: { flights: 'Return', hotels: 'Check-out' },
