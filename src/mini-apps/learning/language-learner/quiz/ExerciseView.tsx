@@ -155,8 +155,8 @@ export function ExerciseView({
               key={choice}
               label={choice}
               state={getChoiceState(choice)}
-              isDisabled={!!result}
-              onPress={() => setAnswer(choice)}
+              isDisabled={!!result && choice !== solution}
+              onPress={() => !result && setAnswer(choice)}
             />
           ))}
         </View>
