@@ -11,6 +11,7 @@ import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
 import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
+import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -23,6 +24,7 @@ import {
   browserCodeReader,
   browserSpeechSynthesizer,
 } from './browser-media';
+import { browserViewCapture } from './browser-view-capture';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
@@ -99,9 +101,11 @@ export function createPreviewServices(
     codeReader: browserCodeReader,
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: browserSpeechSynthesizer,
+    viewCapture: browserViewCapture,
     views: {
       CodeCamera: camera.CodeCamera,
       DateTimePicker: BrowserDateTimePicker,
+      WebPage: FakeWebPage,
     },
   };
 }

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
+import { seedFlashcards, seedLessons, seedPortfolio } from './learning';
 import { seedProductivity } from './productivity';
 import type { SeedContext, Seeder } from './seeder';
 
@@ -13,6 +14,9 @@ const SEEDERS: Seeder[] = [
   seedBills,
   seedHoldings,
   seedProductivity,
+  seedFlashcards,
+  seedLessons,
+  seedPortfolio,
 ];
 
 export async function insertSampleData(

@@ -20,6 +20,7 @@ import {
   FakeSecretStore,
   MemoryStorage,
 } from '../stand-ins/fake-storage';
+import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';
@@ -145,9 +146,13 @@ export function createTestServices() {
       openUrl: jest.fn(async () => {}),
     },
     sqlDriver: new SqlJsDriver(sqlJs),
+    viewCapture: {
+      captureView: async (_view, name) => createTestFile(name, '', 'image/png'),
+    },
     views: {
       CodeCamera: camera.CodeCamera,
       DateTimePicker: TestDateTimePicker,
+      WebPage: FakeWebPage,
     },
   };
 }

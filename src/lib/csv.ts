@@ -51,6 +51,7 @@ export function detectDelimiter(text: string): string {
 export function parseCsv(
   text: string,
   control: TaskControl = {},
+  delimiter?: string,
 ): Promise<string[][]> {
   const body = text
     .replace(/^\ufeff/, '')
@@ -59,7 +60,7 @@ export function parseCsv(
   const rows: string[][] = [];
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(body, {
-      delimiter: detectDelimiter(body),
+      delimiter: delimiter ?? detectDelimiter(body),
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
       chunk(

@@ -22,6 +22,7 @@ import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
+import { viewCapture } from './view-capture';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -71,9 +72,13 @@ export function createNativeServices(
     secretStore,
     sharing,
     sqlDriver,
+    get viewCapture() {
+      return viewCapture;
+    },
     views: {
       CodeCamera: lazy(() => import('./CodeCamera')),
       DateTimePicker: lazy(() => import('./DateTimePicker')),
+      WebPage: lazy(() => import('./WebPage')),
     },
   };
 }

@@ -17,6 +17,7 @@ import type { Sharing } from './sharing';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
+import type { ViewCapture } from './view-capture';
 import type { NativeViews } from './views';
 
 export interface Services {
@@ -41,5 +42,6 @@ export interface Services {
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
+  viewCapture: ViewCapture;
   views: NativeViews;
 }

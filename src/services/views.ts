@@ -16,10 +16,22 @@ export interface CodeCameraProps {
   onError(error: unknown): void;
 }
 
+export interface WebPageProps {
+  url: string;
+  onNavigate(url: string): void;
+  /** The page asked for a new window. */
+  onOpenWindow(url: string): void;
+  /** From 0 to 1. */
+  onProgress(fraction: number): void;
+  onError(): void;
+}
+
 /** Native views, each wrapped in `lazy()`. */
 export interface NativeViews {
   /** Fills its parent. Needs the camera permission. */
   CodeCamera: ComponentType<CodeCameraProps>;
   /** A dialog that is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent, and follows only HTTPS links. */
+  WebPage: ComponentType<WebPageProps>;
 }

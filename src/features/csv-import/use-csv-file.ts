@@ -43,7 +43,7 @@ function describeFileError(error: unknown): string {
 }
 
 /** Picks, decodes and parses a CSV file for an importer. */
-export function useCsvFile(): CsvFileState {
+export function useCsvFile(parseRows = parseCsv): CsvFileState {
   const { filePicker, fileSystem } = useServices();
   const task = useTask();
   const [file, setFile] = useState<CsvFile>();
@@ -64,7 +64,7 @@ export function useCsvFile(): CsvFileState {
     setFile(undefined);
     await task.runTask(async control => {
       const text = decodeText(await fileSystem.readBytes(source), encoding);
-      const rows = text === null ? null : await parseCsv(text, control);
+      const rows = text === null ? null : await parseRows(text, control);
       if (rows?.every(isBlankRow)) {
         throw new AppError('file_empty');
       }
