@@ -16,6 +16,7 @@ import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
 import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
 import { FakeStepCounter } from '../stand-ins/fake-step-counter';
+import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -29,6 +30,7 @@ import {
   browserSpeechSynthesizer,
 } from './browser-media';
 import { browserThumbnails } from './browser-thumbnails';
+import { browserViewCapture } from './browser-view-capture';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import type { PreviewParameters } from './parameters';
@@ -111,10 +113,12 @@ export function createPreviewServices(
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: browserSpeechSynthesizer,
     stepCounter: new FakeStepCounter(),
+    viewCapture: browserViewCapture,
     views: {
       PdfViewer: BrowserPdfViewer,
       CodeCamera: camera.CodeCamera,
       DateTimePicker: BrowserDateTimePicker,
+      WebPage: FakeWebPage,
     },
   };
 }

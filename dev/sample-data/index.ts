@@ -6,6 +6,7 @@ import { storePreference } from '../stand-ins/stored-state';
 import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
 import { seedHealth } from './health';
+import { seedFlashcards, seedLessons, seedPortfolio } from './learning';
 import { seedProductivity } from './productivity';
 import { seedSecurity } from './security';
 import type { SeedContext, Seeder } from './seeder';
@@ -17,6 +18,9 @@ const SEEDERS: Seeder[] = [
   seedHealth,
   seedProductivity,
   seedSecurity,
+  seedFlashcards,
+  seedLessons,
+  seedPortfolio,
 ];
 
 export async function insertSampleData(

@@ -25,6 +25,7 @@ import {
   MemoryStorage,
 } from '../stand-ins/fake-storage';
 import { FakeStepCounter } from '../stand-ins/fake-step-counter';
+import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';
@@ -154,10 +155,14 @@ export function createTestServices() {
     },
     sqlDriver: new SqlJsDriver(sqlJs),
     stepCounter: new FakeStepCounter(),
+    viewCapture: {
+      captureView: async (_view, name) => createTestFile(name, '', 'image/png'),
+    },
     views: {
       PdfViewer: () => null,
       CodeCamera: camera.CodeCamera,
       DateTimePicker: TestDateTimePicker,
+      WebPage: FakeWebPage,
     },
   };
 }

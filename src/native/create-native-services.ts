@@ -26,6 +26,7 @@ import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
 import { thumbnails } from './thumbnails';
 import { stepCounter } from './step-counter';
+import { viewCapture } from './view-capture';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -85,10 +86,14 @@ export function createNativeServices(
     sharing,
     sqlDriver,
     stepCounter,
+    get viewCapture() {
+      return viewCapture;
+    },
     views: {
       PdfViewer: lazy(() => import('./PdfViewer')),
       CodeCamera: lazy(() => import('./CodeCamera')),
       DateTimePicker: lazy(() => import('./DateTimePicker')),
+      WebPage: lazy(() => import('./WebPage')),
     },
   };
 }

@@ -20,6 +20,7 @@ import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { Thumbnails } from './thumbnails';
 import type { StepCounter } from './step-counter';
+import type { ViewCapture } from './view-capture';
 import type { NativeViews } from './views';
 
 export interface Services {
@@ -48,5 +49,6 @@ export interface Services {
   sqlDriver: SqlDriver;
   thumbnails: Thumbnails;
   stepCounter: StepCounter;
+  viewCapture: ViewCapture;
   views: NativeViews;
 }

@@ -20,6 +20,14 @@ export interface CodeCameraProps {
 export interface PdfViewerProps {
   file: LocalFile;
   onError(error: unknown): void;
+export interface WebPageProps {
+  url: string;
+  onNavigate(url: string): void;
+  /** The page asked for a new window. */
+  onOpenWindow(url: string): void;
+  /** From 0 to 1. */
+  onProgress(fraction: number): void;
+  onError(): void;
 }
 
 /** Native views, each wrapped in `lazy()`. */
@@ -30,4 +38,6 @@ export interface NativeViews {
   CodeCamera: ComponentType<CodeCameraProps>;
   /** A dialog that is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent, and follows only HTTPS links. */
+  WebPage: ComponentType<WebPageProps>;
 }
