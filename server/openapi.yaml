@@ -582,6 +582,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /travel/flights:
+    get:
+      operationId: listFlights
+      parameters:
+      - in: query
+        name: adults
+        schema:
+          type: integer
+          maximum: 6
+          minimum: 1
+        required: true
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}$
+        required: true
+      - in: query
+        name: destination
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}(,[A-Z]{3}){0,5}$
+        required: true
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Omitted for a one-way trip.
+      - in: query
+        name: origin
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}(,[A-Z]{3}){0,5}$
+        description: Comma-separated IATA codes.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - travel
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FlightOffer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /travel/hotels:
+    get:
+      operationId: listHotels
+      parameters:
+      - in: query
+        name: adults
+        schema:
+          type: integer
+          maximum: 6
+          minimum: 1
+        required: true
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}$
+        required: true
+      - in: query
+        name: destination
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - travel
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HotelOffer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     AiJob:
@@ -2010,6 +2130,45 @@ components:
       - displayName
       - email
       - id
+    FlightOffer:
+      type: object
+      properties:
+        price:
+          type: string
+          description: A decimal in the requested currency.
+        airlines:
+          type: array
+          items:
+            type: string
+        origin:
+          type: string
+        destination:
+          type: string
+        departsAt:
+          type: string
+          description: YYYY-MM-DD HH:mm at origin.
+        arrivesAt:
+          type: string
+          description: YYYY-MM-DD HH:mm at destination.
+        durationMinutes:
+          type: integer
+        stopCount:
+          type: integer
+        url:
+          type:
+          - string
+          - 'null'
+          description: Always HTTPS.
+      required:
+      - airlines
+      - arrivesAt
+      - departsAt
+      - destination
+      - durationMinutes
+      - origin
+      - price
+      - stopCount
+      - url
     Health:
       type: object
       properties:
@@ -2017,6 +2176,39 @@ components:
           type: string
       required:
       - status
+    HotelOffer:
+      type: object
+      properties:
+        name:
+          type: string
+        price:
+          type: string
+          description: Per night, a decimal in the requested currency.
+        totalPrice:
+          type:
+          - string
+          - 'null'
+        rating:
+          type:
+          - number
+          - 'null'
+          format: double
+        starCount:
+          type:
+          - integer
+          - 'null'
+        url:
+          type:
+          - string
+          - 'null'
+          description: Always HTTPS.
+      required:
+      - name
+      - price
+      - rating
+      - starCount
+      - totalPrice
+      - url
     ImageGeneratorCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.

@@ -12,6 +12,25 @@ CREATE TABLE `history_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `history_entries_created_at` ON `history_entries` (`created_at`);--> statement-breakpoint
+CREATE TABLE `portfolio_profile` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`headline` text NOT NULL,
+	`about` text NOT NULL,
+	`email` text NOT NULL,
+	`link` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `portfolio_projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`description` text NOT NULL,
+	`link` text NOT NULL,
+	`images` text NOT NULL,
+	`position` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `bills` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -168,6 +187,41 @@ CREATE TABLE `drinks` (
 );
 --> statement-breakpoint
 CREATE INDEX `drinks_order` ON `drinks` (`date`,`at`);--> statement-breakpoint
+CREATE TABLE `flashcards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`deck_id` text NOT NULL,
+	`front` text NOT NULL,
+	`back` text NOT NULL,
+	`guid` text,
+	`memory` text,
+	`due_at` integer,
+	`first_review_date` text,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `flashcards_deck` ON `flashcards` (`deck_id`);--> statement-breakpoint
+CREATE INDEX `flashcards_due` ON `flashcards` (`deck_id`,`due_at`);--> statement-breakpoint
+CREATE INDEX `flashcards_first_review` ON `flashcards` (`deck_id`,`first_review_date`);--> statement-breakpoint
+CREATE TABLE `flashcard_decks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `language_words` (
+	`course` text NOT NULL,
+	`word_id` text NOT NULL,
+	`memory` text NOT NULL,
+	PRIMARY KEY(`course`, `word_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `language_quiz_results` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`course` text NOT NULL,
+	`lesson_id` text,
+	`date` text NOT NULL,
+	`score_percent` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -77,14 +77,12 @@ export function saveQuiz(
   now: Date,
 ): Promise<void> {
   return database.transaction(async transaction => {
-    await transaction
-      .insert(quizResults)
-      .values({
-        course,
-        lessonId,
-        date: toCalendarDate(now),
-        scorePercent: Math.round((1 - missedIds.length / wordIds.length) * 100),
-      });
+    await transaction.insert(quizResults).values({
+      course,
+      lessonId,
+      date: toCalendarDate(now),
+      scorePercent: Math.round((1 - missedIds.length / wordIds.length) * 100),
+    });
     const memories = new Map(
       (await listWords(transaction, course)).map(word => [
         word.wordId,

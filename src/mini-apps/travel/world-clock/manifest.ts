@@ -6,7 +6,10 @@ export const manifest: MiniAppManifest = {
   category: 'travel',
   icon: Globe,
   name: { en: 'World Clock', de: 'Weltuhr' },
-  keywords: { en: 'time zone meeting city travel', de: 'zeitzone termin stadt reise' },
+  keywords: {
+    en: 'time zone meeting city travel',
+    de: 'zeitzone termin stadt reise',
+  },
   requiresNetwork: false,
   permissions: [],
   loadScreen: async () => (await import('./WorldClockScreen')).WorldClockScreen,
