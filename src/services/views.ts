@@ -20,6 +20,8 @@ export interface CodeCameraProps {
 export interface PdfViewerProps {
   file: LocalFile;
   onError(error: unknown): void;
+}
+
 export interface WebPageProps {
   url: string;
   onNavigate(url: string): void;

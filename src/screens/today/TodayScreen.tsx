@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import Sun from 'lucide-react-native/icons/sun';
 import React from 'react';
 import { View } from 'react-native';
@@ -62,7 +63,10 @@ export function TodayScreen({
         </View>
       )}
       {ROW_SECTIONS.map(section => {
-        const rows = entries?.filter(entry => entry.section === section) ?? [];
+        const rows = sortBy(
+          entries?.filter(entry => entry.section === section),
+          entry => !entry.isOverdue,
+        );
         const done = rows.filter(
           ({ action }) => action?.type === 'checkbox' && action.isChecked,
         ).length;
