@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "plans",
     "files",
     "ai",
+    "speed_test",
     "families",
     "billing",
     "market_data",

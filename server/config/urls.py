@@ -12,6 +12,7 @@ urlpatterns = [
     path("", include("families.urls")),
     path("", include("market_data.urls")),
     path("", include("notes.urls")),
+    path("", include("speed_test.urls")),
     path("admin/", admin.site.urls),
 ]
 

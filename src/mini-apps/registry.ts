@@ -34,4 +34,13 @@ export const MINI_APPS: MiniAppManifest[] = [
   require('./productivity/shopping-list/manifest').manifest,
   require('./productivity/tasks/manifest').manifest,
   require('./travel/travel-planner/manifest').manifest,
+  require('./utilities/barcode-generator/manifest').manifest,
+  require('./utilities/file-transfer/manifest').manifest,
+  require('./utilities/images-to-pdf/manifest').manifest,
+  require('./utilities/pdf-compress/manifest').manifest,
+  require('./utilities/pdf-merge/manifest').manifest,
+  require('./utilities/pdf-split/manifest').manifest,
+  require('./utilities/qr-generator/manifest').manifest,
+  require('./utilities/qr-scanner/manifest').manifest,
+  require('./utilities/speed-test/manifest').manifest,
 ];
