@@ -9,5 +9,7 @@ export const manifest: MiniAppManifest = {
   keywords: { en: 'scan camera code read', de: 'scannen kamera code lesen' },
   requiresNetwork: false,
   permissions: ['camera'],
+  loadSearch: async () => (await import('./contributions')).searchScans,
+  loadExport: async () => (await import('./contributions')).scanExport,
   loadScreen: async () => (await import('./QrScannerScreen')).QrScannerScreen,
 };

@@ -1,0 +1,4 @@
+export const en = {
+  sharePng: 'Save or share PNG',
+  copyContent: 'Copy content',
+};
