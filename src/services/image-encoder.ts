@@ -1,0 +1,5 @@
+import type { EncodeJpeg } from '@/lib/pdf/compress-pdf';
+
+export interface ImageEncoder {
+  encodeJpeg: EncodeJpeg;
+}
