@@ -6,8 +6,12 @@ export const manifest: MiniAppManifest = {
   category: 'utilities',
   icon: Gauge,
   name: { en: 'Speed Test', de: 'Speedtest' },
-  keywords: { en: 'internet wifi bandwidth ping', de: 'internet wlan bandbreite ping geschwindigkeit' },
+  keywords: {
+    en: 'internet wifi bandwidth ping',
+    de: 'internet wlan bandbreite ping geschwindigkeit',
+  },
   requiresNetwork: true,
   permissions: [],
+  loadExport: async () => (await import('./contributions')).speedExport,
   loadScreen: async () => (await import('./SpeedTestScreen')).SpeedTestScreen,
 };
