@@ -6,9 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'utilities',
   icon: Send,
   name: { en: 'File Transfer', de: 'Dateien senden' },
-  keywords: { en: 'share wifi bluetooth send', de: 'teilen wlan bluetooth übertragen' },
+  keywords: {
+    en: 'share wifi bluetooth send',
+    de: 'teilen wlan bluetooth übertragen',
+  },
   requiresNetwork: false,
-  permissions: ['bluetooth', 'camera', 'localNetwork'],
+  permissions: ['bluetooth', 'camera'],
   accepts: ['pdf', 'image', 'audio'],
-  loadScreen: async () => (await import('./FileTransferScreen')).FileTransferScreen,
+  loadScreen: async () =>
+    (await import('./FileTransferScreen')).FileTransferScreen,
 };

@@ -1,0 +1,8 @@
+import { defineTranslations } from '@/i18n/translations';
+import { de } from './de';
+import { en } from './en';
+
+export const { useTranslate, translate } = defineTranslations('file-transfer', {
+  en,
+  de,
+});
