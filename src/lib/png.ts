@@ -7,7 +7,6 @@ const CRC_TABLE = Array.from({ length: 256 }, (_, byte) =>
   computeCrcEntry(byte),
 );
 
-/* eslint-disable no-bitwise */
 function computeCrcEntry(byte: number): number {
   let crc = byte;
   for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
@@ -24,7 +23,6 @@ function computeCrc(bytes: Uint8Array): number {
     ) >>> 0
   );
 }
-/* eslint-enable no-bitwise */
 
 function createChunk(type: string, data: Uint8Array): Buffer {
   const chunk = Buffer.alloc(data.length + 12);
