@@ -1,5 +1,6 @@
 import JsBarcode from 'jsbarcode';
 import { addQuietZone, encodeGridPng } from '@/lib/codes/module-grid';
+import { drawDigits } from './digit-font';
 
 export const BARCODE_FORMATS = ['CODE128', 'EAN13', 'EAN8', 'UPC'] as const;
 export type BarcodeFormat = (typeof BARCODE_FORMATS)[number];
@@ -76,8 +77,9 @@ export function createBarcodePng(
   value: string,
 ): Uint8Array {
   const bars = encodeBars(format, value);
+  const caption = format === 'CODE128' ? [] : drawDigits(value, bars.length);
   return encodeGridPng(
-    addQuietZone(Array(55).fill(bars), QUIET_ZONE_MODULES, 6),
+    addQuietZone([...Array(55).fill(bars), ...caption], QUIET_ZONE_MODULES, 6),
     bars.length > 200 ? 4 : 8,
   );
 }

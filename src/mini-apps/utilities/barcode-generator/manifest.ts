@@ -9,5 +9,6 @@ export const manifest: MiniAppManifest = {
   keywords: { en: 'ean upc code128 label', de: 'strichcode ean upc etikett' },
   requiresNetwork: false,
   permissions: [],
-  loadScreen: async () => (await import('./BarcodeGeneratorScreen')).BarcodeGeneratorScreen,
+  loadScreen: async () =>
+    (await import('./BarcodeGeneratorScreen')).BarcodeGeneratorScreen,
 };

@@ -6,9 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'utilities',
   icon: FileImage,
   name: { en: 'Images to PDF', de: 'Bilder zu PDF' },
-  keywords: { en: 'scan photo document convert', de: 'scannen foto dokument umwandeln' },
+  keywords: {
+    en: 'scan photo document convert',
+    de: 'scannen foto dokument umwandeln',
+  },
   requiresNetwork: false,
   permissions: ['camera'],
   accepts: ['image'],
-  loadScreen: async () => (await import('./ImagesToPdfScreen')).ImagesToPdfScreen,
+  loadScreen: async () =>
+    (await import('./ImagesToPdfScreen')).ImagesToPdfScreen,
 };

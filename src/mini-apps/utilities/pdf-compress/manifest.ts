@@ -6,9 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'utilities',
   icon: Minimize2,
   name: { en: 'PDF Compress', de: 'PDF verkleinern' },
-  keywords: { en: 'shrink reduce size document', de: 'komprimieren größe dokument' },
+  keywords: {
+    en: 'shrink reduce size document',
+    de: 'komprimieren größe dokument',
+  },
   requiresNetwork: false,
   permissions: [],
   accepts: ['pdf'],
-  loadScreen: async () => (await import('./PdfCompressScreen')).PdfCompressScreen,
+  loadScreen: async () =>
+    (await import('./PdfCompressScreen')).PdfCompressScreen,
 };

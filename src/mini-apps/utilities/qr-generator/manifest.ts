@@ -6,9 +6,13 @@ export const manifest: MiniAppManifest = {
   category: 'utilities',
   icon: QrCode,
   name: { en: 'QR Generator', de: 'QR-Generator' },
-  keywords: { en: 'code create wifi link contact', de: 'code erstellen wlan link kontakt' },
+  keywords: {
+    en: 'code create wifi link contact',
+    de: 'code erstellen wlan link kontakt',
+  },
   requiresNetwork: false,
   permissions: [],
   accepts: ['text'],
-  loadScreen: async () => (await import('./QrGeneratorScreen')).QrGeneratorScreen,
+  loadScreen: async () =>
+    (await import('./QrGeneratorScreen')).QrGeneratorScreen,
 };

@@ -35,6 +35,17 @@ import { runSpeedTest, type SpeedProgress } from './run-speed-test';
 import type { SpeedResult } from './schema';
 import { SpeedGauge } from './SpeedGauge';
 
+const TILE_ROWS = [
+  [
+    { label: 'download', field: 'downloadMbps' },
+    { label: 'upload', field: 'uploadMbps' },
+  ],
+  [
+    { label: 'ping', field: 'pingMs' },
+    { label: 'jitter', field: 'jitterMs' },
+  ],
+] as const;
+
 export function SpeedTestScreen(): React.JSX.Element {
   const t = useTranslate();
   const tCommon = useCommonTranslate();
@@ -131,27 +142,25 @@ export function SpeedTestScreen(): React.JSX.Element {
                 }
               />
             </Card>
-            <StatTiles
-              stats={[
-                {
-                  label: t('download'),
-                  value: formatValue(shown?.downloadMbps, t('mbps')),
-                },
-                {
-                  label: t('upload'),
-                  value: formatValue(shown?.uploadMbps, t('mbps')),
-                },
-              ]}
-            />
-            <StatTiles
-              stats={[
-                { label: t('ping'), value: formatValue(shown?.pingMs, 'ms') },
-                {
-                  label: t('jitter'),
-                  value: formatValue(shown?.jitterMs, 'ms'),
-                },
-              ]}
-            />
+            {TILE_ROWS.map(row => (
+              <View key={row[0].label} className="flex-row gap-3">
+                {row.map(({ label, field }) => (
+                  <View key={label} className="flex-1">
+                    <StatTiles
+                      stats={[
+                        {
+                          label: t(label),
+                          value: formatValue(
+                            shown?.[field],
+                            field.endsWith('Ms') ? 'ms' : t('mbps'),
+                          ),
+                        },
+                      ]}
+                    />
+                  </View>
+                ))}
+              </View>
+            ))}
             <Text variant="secondary" tone="muted" className="px-1 text-center">
               {t('dataUse')}
             </Text>
