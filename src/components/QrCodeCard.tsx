@@ -19,6 +19,7 @@ export function QrCodeCard({
     <View
       accessible
       role="img"
+      tabIndex={0}
       aria-label={label}
       className="self-center rounded-3xl bg-white p-6"
     >

@@ -72,6 +72,7 @@ export function SpeedGauge({
     <View
       accessible
       role="img"
+      tabIndex={0}
       aria-label={`${label}: ${figure} ${t('mbps')}`}
       className="self-center"
     >
