@@ -6,11 +6,13 @@ import { version } from '../../package.json';
 import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
+import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
 import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
+import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -23,6 +25,7 @@ import {
   browserCodeReader,
   browserSpeechSynthesizer,
 } from './browser-media';
+import { browserImageEncoder } from './browser-image-encoder';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { PreviewParameters } from './parameters';
 
@@ -80,6 +83,7 @@ export function createPreviewServices(
     filePicker: browserFilePicker,
     fileSystem: browserFileSystem,
     haptics: { playFeedback: () => undefined },
+    imageEncoder: browserImageEncoder,
     keyValueStore: new FakeKeyValueStore(localStorage),
     localization: {
       getLocale: () => (isGerman ? 'de-DE' : 'en-US'),
@@ -99,6 +103,8 @@ export function createPreviewServices(
     codeReader: browserCodeReader,
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: browserSpeechSynthesizer,
+    bluetooth: new FakeBluetooth(),
+    tcpServer: new FakeTcpServer(),
     views: {
       CodeCamera: camera.CodeCamera,
       DateTimePicker: BrowserDateTimePicker,

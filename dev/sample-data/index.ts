@@ -7,12 +7,14 @@ import { seedExpenses } from './expenses';
 import { seedBills, seedHoldings } from './finance';
 import { seedProductivity } from './productivity';
 import type { SeedContext, Seeder } from './seeder';
+import { seedUtilities } from './utilities';
 
 const SEEDERS: Seeder[] = [
   seedExpenses,
   seedBills,
   seedHoldings,
   seedProductivity,
+  seedUtilities,
 ];
 
 export async function insertSampleData(

@@ -11,6 +11,7 @@ import {
   FakeSpeechSynthesizer,
 } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
+import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
 import { FakeClock } from '../stand-ins/fake-clock';
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
@@ -20,6 +21,8 @@ import {
   FakeSecretStore,
   MemoryStorage,
 } from '../stand-ins/fake-storage';
+import { jsImageEncoder } from '../stand-ins/js-image-encoder';
+import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';
@@ -133,6 +136,7 @@ export function createTestServices() {
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     haptics: { playFeedback: jest.fn() },
+    imageEncoder: jsImageEncoder,
     keyValueStore: new FakeKeyValueStore(storage),
     localization: { getLocale: () => 'en-US', getCurrency: () => 'USD' },
     network: new FakeNetwork(server.httpAdapter, server.openSocket),
@@ -145,6 +149,8 @@ export function createTestServices() {
       openUrl: jest.fn(async () => {}),
     },
     sqlDriver: new SqlJsDriver(sqlJs),
+    bluetooth: new FakeBluetooth(),
+    tcpServer: new FakeTcpServer(),
     views: {
       CodeCamera: camera.CodeCamera,
       DateTimePicker: TestDateTimePicker,

@@ -10,10 +10,12 @@ import { readAppConfig } from './app-config';
 import { clipPlayer } from './clip-player';
 import { codeReader } from './code-reader';
 import { billing } from './billing';
+import { bluetooth } from './bluetooth';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { filePicker } from './file-picker';
 import { fileSystem, removeTemporaryFiles } from './file-system';
+import { imageEncoder } from './image-encoder';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
@@ -22,6 +24,7 @@ import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
+import { tcpServer } from './tcp-server';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -43,17 +46,26 @@ export function createNativeServices(
     },
     clock: { getNow: () => new Date() },
     // Getters, so that these native libraries load at first use instead of at start.
+    get bluetooth() {
+      return bluetooth;
+    },
     get clipPlayer() {
       return clipPlayer;
     },
     get codeReader() {
       return codeReader;
     },
+    get imageEncoder() {
+      return imageEncoder;
+    },
     get speechRecognizer() {
       return speechRecognizer;
     },
     get speechSynthesizer() {
       return speechSynthesizer;
+    },
+    get tcpServer() {
+      return tcpServer;
     },
     crashReporter,
     cryptography,

@@ -14,6 +14,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '@/services/permissions';
+import { checkBluetooth, requestBluetooth } from './bluetooth-permission';
 
 const CHECKED_STATUSES: Record<NativeStatus, PermissionStatus> = {
   granted: 'granted',
@@ -28,7 +29,7 @@ const REQUESTED_STATUSES: Record<NativeStatus, PermissionStatus> = {
 };
 
 function getNativePermission(
-  name: Exclude<PermissionName, 'notifications'>,
+  name: Exclude<PermissionName, 'bluetooth' | 'notifications'>,
 ): Permission {
   const { IOS, ANDROID } = PERMISSIONS;
   // Android's recognizer needs no permission beyond the microphone.
@@ -52,12 +53,16 @@ export const permissions: Permissions = {
     CHECKED_STATUSES[
       name === 'notifications'
         ? (await checkNotifications()).status
+        : name === 'bluetooth'
+        ? await checkBluetooth()
         : await check(getNativePermission(name))
     ],
   requestPermission: async name =>
     REQUESTED_STATUSES[
       name === 'notifications'
         ? (await requestNotifications(['alert', 'sound'])).status
+        : name === 'bluetooth'
+        ? await requestBluetooth()
         : await request(getNativePermission(name))
     ],
   openSettings: () => openSettings('application'),

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import React from 'react';
@@ -12,6 +13,7 @@ import { useServices } from '@/services/services-context';
 import { useTranslate } from './locales';
 
 const ICONS: Record<PermissionName, LucideIcon> = {
+  bluetooth: BluetoothOff,
   camera: CameraOff,
   microphone: MicOff,
   speech: MicOff,

@@ -1,6 +1,11 @@
 import { defineTranslations } from '@/i18n/translations';
 
 const en = {
+  bluetooth: {
+    title: 'Bluetooth access is off',
+    message:
+      'Sundry needs Bluetooth to reach the other phone. Allow it in Settings.',
+  },
   camera: {
     title: 'Camera access is off',
     message: 'Sundry needs the camera for this. Turn it on in Settings.',
@@ -23,6 +28,11 @@ const en = {
 };
 
 const de: typeof en = {
+  bluetooth: {
+    title: 'Kein Zugriff auf Bluetooth',
+    message:
+      'Sundry braucht Bluetooth, um das andere Handy zu erreichen. Erlaube es in den Einstellungen.',
+  },
   camera: {
     title: 'Kein Zugriff auf die Kamera',
     message:

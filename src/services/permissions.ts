@@ -1,4 +1,5 @@
 export type PermissionName =
+  | 'bluetooth'
   | 'camera'
   | 'microphone'
   | 'notifications'

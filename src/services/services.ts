@@ -1,6 +1,7 @@
 /** Everything that the app needs from a device. Each entry point hands in its own set. */
 import type { AppConfig } from './app-config';
 import type { Billing } from './billing';
+import type { Bluetooth } from './bluetooth';
 import type { Clipboard } from './clipboard';
 import type { ClipPlayer } from './clip-player';
 import type { Clock } from './clock';
@@ -9,6 +10,7 @@ import type { CrashReporter } from './crash-reporter';
 import type { Cryptography } from './cryptography';
 import type { FilePicker, FileSystem } from './files';
 import type { Haptics } from './haptics';
+import type { ImageEncoder } from './image-encoder';
 import type { Localization } from './localization';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -17,11 +19,13 @@ import type { Sharing } from './sharing';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
 import type { KeyValueStore, SecretStore } from './storage';
+import type { TcpServer } from './tcp-server';
 import type { NativeViews } from './views';
 
 export interface Services {
   config: AppConfig;
   billing: Billing;
+  bluetooth: Bluetooth;
   clipboard: Clipboard;
   clipPlayer: ClipPlayer;
   clock: Clock;
@@ -31,6 +35,7 @@ export interface Services {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
+  imageEncoder: ImageEncoder;
   keyValueStore: KeyValueStore;
   localization: Localization;
   network: Network;
@@ -41,5 +46,6 @@ export interface Services {
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
+  tcpServer: TcpServer;
   views: NativeViews;
 }
