@@ -6,6 +6,7 @@ import { version } from '../../package.json';
 import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
+import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
 import { FakeClock } from '../stand-ins/fake-clock';
 import {
   FakeDeviceAuthentication,
@@ -17,6 +18,7 @@ import { FakePermissions } from '../stand-ins/fake-permissions';
 import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
 import { FakeStepCounter } from '../stand-ins/fake-step-counter';
 import { FakeWebPage } from '../stand-ins/FakeWebPage';
+import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -31,6 +33,7 @@ import {
 } from './browser-media';
 import { browserThumbnails } from './browser-thumbnails';
 import { browserViewCapture } from './browser-view-capture';
+import { browserImageEncoder } from './browser-image-encoder';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import type { PreviewParameters } from './parameters';
@@ -93,6 +96,7 @@ export function createPreviewServices(
     filePicker: browserFilePicker,
     fileSystem: browserFileSystem,
     haptics: { playFeedback: () => undefined },
+    imageEncoder: browserImageEncoder,
     keyValueStore: new FakeKeyValueStore(localStorage),
     localization: {
       getLocale: () => (isGerman ? 'de-DE' : 'en-US'),
@@ -114,6 +118,8 @@ export function createPreviewServices(
     speechSynthesizer: browserSpeechSynthesizer,
     stepCounter: new FakeStepCounter(),
     viewCapture: browserViewCapture,
+    bluetooth: new FakeBluetooth(),
+    tcpServer: new FakeTcpServer(),
     views: {
       PdfViewer: BrowserPdfViewer,
       CodeCamera: camera.CodeCamera,

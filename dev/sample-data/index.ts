@@ -10,6 +10,7 @@ import { seedFlashcards, seedLessons, seedPortfolio } from './learning';
 import { seedProductivity } from './productivity';
 import { seedSecurity } from './security';
 import type { SeedContext, Seeder } from './seeder';
+import { seedUtilities } from './utilities';
 
 const SEEDERS: Seeder[] = [
   seedExpenses,
@@ -21,6 +22,7 @@ const SEEDERS: Seeder[] = [
   seedFlashcards,
   seedLessons,
   seedPortfolio,
+  seedUtilities,
 ];
 
 export async function insertSampleData(

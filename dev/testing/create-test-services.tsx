@@ -11,6 +11,7 @@ import {
   FakeSpeechSynthesizer,
 } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
+import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
 import { FakeClock } from '../stand-ins/fake-clock';
 import {
   FakeDeviceAuthentication,
@@ -26,6 +27,8 @@ import {
 } from '../stand-ins/fake-storage';
 import { FakeStepCounter } from '../stand-ins/fake-step-counter';
 import { FakeWebPage } from '../stand-ins/FakeWebPage';
+import { jsImageEncoder } from '../stand-ins/js-image-encoder';
+import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';
@@ -142,6 +145,7 @@ export function createTestServices() {
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     haptics: { playFeedback: jest.fn() },
+    imageEncoder: jsImageEncoder,
     keyValueStore: new FakeKeyValueStore(storage),
     localization: { getLocale: () => 'en-US', getCurrency: () => 'USD' },
     network: new FakeNetwork(server.httpAdapter, server.openSocket),
@@ -158,6 +162,8 @@ export function createTestServices() {
     viewCapture: {
       captureView: async (_view, name) => createTestFile(name, '', 'image/png'),
     },
+    bluetooth: new FakeBluetooth(),
+    tcpServer: new FakeTcpServer(),
     views: {
       PdfViewer: () => null,
       CodeCamera: camera.CodeCamera,

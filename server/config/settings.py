@@ -30,6 +30,7 @@ INSTALLED_APPS = [
     "files",
     "ai",
     "travel_offers",
+    "speed_test",
     "families",
     "billing",
     "market_data",

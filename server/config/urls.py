@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("market_data.urls")),
     path("", include("notes.urls")),
     path("", include("travel_offers.urls")),
+    path("", include("speed_test.urls")),
     path("admin/", admin.site.urls),
 ]
 

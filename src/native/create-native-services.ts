@@ -10,11 +10,13 @@ import { readAppConfig } from './app-config';
 import { clipPlayer } from './clip-player';
 import { codeReader } from './code-reader';
 import { billing } from './billing';
+import { bluetooth } from './bluetooth';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { deviceAuthentication } from './device-authentication';
 import { filePicker } from './file-picker';
 import { fileSystem, removeTemporaryFiles } from './file-system';
+import { imageEncoder } from './image-encoder';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
@@ -27,6 +29,7 @@ import { sqlDriver } from './sql-driver';
 import { thumbnails } from './thumbnails';
 import { stepCounter } from './step-counter';
 import { viewCapture } from './view-capture';
+import { tcpServer } from './tcp-server';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -48,6 +51,9 @@ export function createNativeServices(
     },
     clock: { getNow: () => new Date() },
     // Getters, so that these native libraries load at first use instead of at start.
+    get bluetooth() {
+      return bluetooth;
+    },
     get clipPlayer() {
       return clipPlayer;
     },
@@ -62,12 +68,17 @@ export function createNativeServices(
     },
     get thumbnails() {
       return thumbnails;
+    get imageEncoder() {
+      return imageEncoder;
     },
     get speechRecognizer() {
       return speechRecognizer;
     },
     get speechSynthesizer() {
       return speechSynthesizer;
+    },
+    get tcpServer() {
+      return tcpServer;
     },
     crashReporter,
     cryptography,

@@ -1,6 +1,7 @@
 /** Everything that the app needs from a device. Each entry point hands in its own set. */
 import type { AppConfig } from './app-config';
 import type { Billing } from './billing';
+import type { Bluetooth } from './bluetooth';
 import type { Clipboard } from './clipboard';
 import type { ClipPlayer } from './clip-player';
 import type { Clock } from './clock';
@@ -10,6 +11,7 @@ import type { Cryptography } from './cryptography';
 import type { DeviceAuthentication, ScreenPrivacy } from './device-security';
 import type { FilePicker, FileSystem } from './files';
 import type { Haptics } from './haptics';
+import type { ImageEncoder } from './image-encoder';
 import type { Localization } from './localization';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -21,11 +23,13 @@ import type { KeyValueStore, SecretStore } from './storage';
 import type { Thumbnails } from './thumbnails';
 import type { StepCounter } from './step-counter';
 import type { ViewCapture } from './view-capture';
+import type { TcpServer } from './tcp-server';
 import type { NativeViews } from './views';
 
 export interface Services {
   config: AppConfig;
   billing: Billing;
+  bluetooth: Bluetooth;
   clipboard: Clipboard;
   clipPlayer: ClipPlayer;
   clock: Clock;
@@ -36,6 +40,7 @@ export interface Services {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;
+  imageEncoder: ImageEncoder;
   keyValueStore: KeyValueStore;
   localization: Localization;
   network: Network;
@@ -50,5 +55,6 @@ export interface Services {
   thumbnails: Thumbnails;
   stepCounter: StepCounter;
   viewCapture: ViewCapture;
+  tcpServer: TcpServer;
   views: NativeViews;
 }
