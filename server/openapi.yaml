@@ -556,6 +556,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /speed-test/download:
+    get:
+      operationId: downloadSpeedTest
+      parameters:
+      - in: query
+        name: bytes
+        schema:
+          type: integer
+          maximum: 4194304
+          minimum: 1
+        required: true
+      tags:
+      - speed-test
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /speed-test/ping:
+    get:
+      operationId: pingSpeedTest
+      description: Not rate-limited, because the counter's database write would add
+        to the measured time.
+      tags:
+      - speed-test
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /speed-test/upload:
+    post:
+      operationId: uploadSpeedTest
+      description: Counts and discards a body of any type.
+      tags:
+      - speed-test
+      requestBody:
+        content:
+          '*/*':
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpeedTestUpload'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync/notes:
     post:
       operationId: syncNotes
@@ -4082,6 +4156,13 @@ components:
       - transcript
       title: SpeechToTextResult
       type: object
+    SpeedTestUpload:
+      type: object
+      properties:
+        receivedBytes:
+          type: integer
+      required:
+      - receivedBytes
     SummarizerCreateJobRequest:
       type: object
       description: The members of a job request that do not depend on the tool.

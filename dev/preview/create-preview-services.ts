@@ -3,10 +3,9 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import type { Services } from '@/services/services';
 import { version } from '../../package.json';
-import { FakeCamera } from '../stand-ins/fake-camera';
-import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
+import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeClock } from '../stand-ins/fake-clock';
 import {
   FakeDeviceAuthentication,
@@ -15,10 +14,11 @@ import {
 import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
-import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
+import { FakeSpeechRecognizer } from '../stand-ins/fake-speech';
 import { FakeStepCounter } from '../stand-ins/fake-step-counter';
-import { FakeWebPage } from '../stand-ins/FakeWebPage';
+import { FakeKeyValueStore, FakeSecretStore } from '../stand-ins/fake-storage';
 import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
+import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import {
@@ -26,6 +26,7 @@ import {
   browserFileSystem,
   browserSharing,
 } from './browser-files';
+import { browserImageEncoder } from './browser-image-encoder';
 import {
   browserClipPlayer,
   browserCodeReader,
@@ -33,7 +34,6 @@ import {
 } from './browser-media';
 import { browserThumbnails } from './browser-thumbnails';
 import { browserViewCapture } from './browser-view-capture';
-import { browserImageEncoder } from './browser-image-encoder';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import type { PreviewParameters } from './parameters';

@@ -42,13 +42,11 @@ export async function createPhotoPdf(
   const pdf = await PDFDocument.create();
   for (const photo of photos) {
     const image = await pdf.embedJpg(new Uint8Array(photo));
-    pdf
-      .addPage()
-      .drawImage(image, {
-        x: 27,
-        y: 100,
-        ...image.scale(drawnWidth / image.width),
-      });
+    pdf.addPage().drawImage(image, {
+      x: 27,
+      y: 100,
+      ...image.scale(drawnWidth / image.width),
+    });
   }
   return Buffer.from(await pdf.save());
 }

@@ -1,17 +1,13 @@
+import moment from 'moment';
 import React from 'react';
 import { TextInput } from 'react-native';
-import moment from 'moment';
 import initSqlJs from 'sql.js';
 import { openDatabase } from '@/db/open-database';
 import { toCalendarDate } from '@/lib/dates';
 import { AppError } from '@/lib/errors';
-import { FakeCamera } from '../stand-ins/fake-camera';
-import {
-  FakeSpeechRecognizer,
-  FakeSpeechSynthesizer,
-} from '../stand-ins/fake-speech';
 import { FakeBilling } from '../stand-ins/fake-billing';
 import { FakeBluetooth } from '../stand-ins/fake-bluetooth';
+import { FakeCamera } from '../stand-ins/fake-camera';
 import { FakeClock } from '../stand-ins/fake-clock';
 import {
   FakeDeviceAuthentication,
@@ -21,14 +17,18 @@ import { FakeNetwork } from '../stand-ins/fake-network';
 import { FakeNotifications } from '../stand-ins/fake-notifications';
 import { FakePermissions } from '../stand-ins/fake-permissions';
 import {
+  FakeSpeechRecognizer,
+  FakeSpeechSynthesizer,
+} from '../stand-ins/fake-speech';
+import { FakeStepCounter } from '../stand-ins/fake-step-counter';
+import {
   FakeKeyValueStore,
   FakeSecretStore,
   MemoryStorage,
 } from '../stand-ins/fake-storage';
-import { FakeStepCounter } from '../stand-ins/fake-step-counter';
+import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { FakeWebPage } from '../stand-ins/FakeWebPage';
 import { jsImageEncoder } from '../stand-ins/js-image-encoder';
-import { FakeTcpServer } from '../stand-ins/fake-tcp-server';
 import { SqlJsDriver } from '../stand-ins/sql-js-driver';
 import { webCryptography } from '../stand-ins/web-cryptography';
 import { FakeServer } from './fake-server';

@@ -7,10 +7,10 @@ import { getCurrencies, getLocales } from 'react-native-localize';
 import type { AppConfig } from '@/services/app-config';
 import type { Services } from '@/services/services';
 import { readAppConfig } from './app-config';
-import { clipPlayer } from './clip-player';
-import { codeReader } from './code-reader';
 import { billing } from './billing';
 import { bluetooth } from './bluetooth';
+import { clipPlayer } from './clip-player';
+import { codeReader } from './code-reader';
 import { createCrashReporter } from './crash-reporter';
 import { cryptography } from './cryptography';
 import { deviceAuthentication } from './device-authentication';
@@ -26,10 +26,10 @@ import { sharing } from './sharing';
 import { speechRecognizer } from './speech-recognizer';
 import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
-import { thumbnails } from './thumbnails';
 import { stepCounter } from './step-counter';
-import { viewCapture } from './view-capture';
 import { tcpServer } from './tcp-server';
+import { thumbnails } from './thumbnails';
+import { viewCapture } from './view-capture';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -68,6 +68,7 @@ export function createNativeServices(
     },
     get thumbnails() {
       return thumbnails;
+    },
     get imageEncoder() {
       return imageEncoder;
     },

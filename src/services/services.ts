@@ -2,8 +2,8 @@
 import type { AppConfig } from './app-config';
 import type { Billing } from './billing';
 import type { Bluetooth } from './bluetooth';
-import type { Clipboard } from './clipboard';
 import type { ClipPlayer } from './clip-player';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CodeReader } from './code-reader';
 import type { CrashReporter } from './crash-reporter';
@@ -19,11 +19,11 @@ import type { Permissions } from './permissions';
 import type { Sharing } from './sharing';
 import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 import type { SqlDriver } from './sql-driver';
-import type { KeyValueStore, SecretStore } from './storage';
-import type { Thumbnails } from './thumbnails';
 import type { StepCounter } from './step-counter';
-import type { ViewCapture } from './view-capture';
+import type { KeyValueStore, SecretStore } from './storage';
 import type { TcpServer } from './tcp-server';
+import type { Thumbnails } from './thumbnails';
+import type { ViewCapture } from './view-capture';
 import type { NativeViews } from './views';
 
 export interface Services {

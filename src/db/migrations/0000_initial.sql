@@ -363,6 +363,24 @@ CREATE TABLE `credentials` (
 	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `scans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`format` text NOT NULL,
+	`text` text NOT NULL,
+	`search_text` text NOT NULL,
+	`scanned_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `scans_scanned_at` ON `scans` (`scanned_at`);--> statement-breakpoint
+CREATE TABLE `speed_results` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ping_ms` real NOT NULL,
+	`jitter_ms` real NOT NULL,
+	`download_mbps` real NOT NULL,
+	`upload_mbps` real NOT NULL,
+	`tested_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `career_profiles` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
