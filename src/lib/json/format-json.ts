@@ -6,6 +6,7 @@ import { createScanner, Token } from './scanner';
 // Indentation grows with the square of the depth.
 const MAX_OUTPUT_LENGTH = 50_000_000;
 const STEP_LENGTH = 32 * 1024;
+const WHITESPACE_PATTERN = /[ \t\r\n]*/y;
 
 type Expectation = 'value' | 'name' | 'colon' | 'comma' | 'end';
 
@@ -44,10 +45,8 @@ export function* formatJsonInSteps(
   indent: string,
 ): Steps<JsonResult> {
   const source = input.replace(/^\ufeff/, '');
-  const { scan, getTokenError, getTokenOffset, getPosition } = createScanner(
-    source,
-    false,
-  );
+  const { scan, getTokenError, getTokenOffset, getPosition, setPosition } =
+    createScanner(source, false);
   const colon = indent ? ': ' : ':';
   const lineStartByDepth = [indent ? '\n' : ''];
   const closingTokens: number[] = [];
@@ -62,7 +61,14 @@ export function* formatJsonInSteps(
 
   while (output.length <= MAX_OUTPUT_LENGTH) {
     const token: number = scan();
-    if (token === Token.Whitespace || token === Token.LineBreak) {
+    if (token === Token.LineBreak) {
+      // The scanner would copy the indentation character by character.
+      WHITESPACE_PATTERN.lastIndex = getPosition();
+      WHITESPACE_PATTERN.test(source);
+      setPosition(WHITESPACE_PATTERN.lastIndex);
+      continue;
+    }
+    if (token === Token.Whitespace) {
       continue;
     }
     const depth = closingTokens.length;
