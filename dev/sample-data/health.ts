@@ -1,3 +1,4 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import times from 'lodash-es/times';
 import { addDays, toLocalInstant } from '@/lib/dates';
 import { meditationSessions } from '@/mini-apps/fitness/meditation-guide/schema';
@@ -6,15 +7,37 @@ import { sleepLogs } from '@/mini-apps/fitness/sleep-optimizer/schema';
 import { meals } from '@/mini-apps/health/calorie-tracker/schema';
 import { vitals } from '@/mini-apps/health/health-tracker/schema';
 import { journalEntries } from '@/mini-apps/health/journal/schema';
+import {
+  addRecord,
+  listRecords,
+} from '@/mini-apps/health/medical-records/repository';
 import { medicalRecords } from '@/mini-apps/health/medical-records/schema';
 import { drinks } from '@/mini-apps/health/water-tracker/schema';
-import { insertRows, type Seeder } from './seeder';
+import { insertRows, type SeedContext, type Seeder } from './seeder';
 
 const MINUTE_MS = 60_000;
 const JOURNAL_TEXT = 'A long walk after work cleared my head.';
 
+async function addLabResults(
+  context: SeedContext,
+  dates: string[],
+): Promise<void> {
+  const document = await PDFDocument.create();
+  document.addPage().drawText('Lab result', { x: 60, y: 760 });
+  const bytes = await document.save();
+  for (const date of dates) {
+    const file = await context.services.fileSystem.writeTemporaryFile(
+      'lab.pdf',
+      'application/pdf',
+      bytes,
+    );
+    await addRecord(context, { title: 'Lab result', date }, file);
+  }
+}
+
 /** One month of daily data, or ten years. */
-export const seedHealth: Seeder = async ({ database, size, today }) => {
+export const seedHealth: Seeder = async context => {
+  const { database, size, today } = context;
   const days = times(size === 'large' ? 3650 : 30, index => {
     const date = addDays(today, -index);
     // `variation` goes irregularly from 0 to 4.
@@ -112,8 +135,8 @@ export const seedHealth: Seeder = async ({ database, size, today }) => {
       };
     }),
   );
-  // Rows without a file, for the benchmark only.
   if (size === 'large') {
+    // Rows without a file, for the benchmark only.
     await insertRows(
       database,
       medicalRecords,
@@ -127,6 +150,11 @@ export const seedHealth: Seeder = async ({ database, size, today }) => {
         mimeType: 'application/pdf',
         encryptionKey: '',
       })),
+    );
+  } else if ((await listRecords(database, '', 1)).length === 0) {
+    await addLabResults(
+      context,
+      days.map(day => day.date),
     );
   }
 };
