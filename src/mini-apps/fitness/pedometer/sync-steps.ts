@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { addDays, toCalendarDate, toLocalInstant } from '@/lib/dates';
 import type { Services } from '@/services/services';
@@ -42,9 +42,23 @@ export async function syncSteps(
   // A past day keeps the goal that it had.
   const currentGoal = sql`iif(${stepDays.date} = ${today}, ${goal}, ${stepDays.goal})`;
   if (history) {
+    const storedDays = await database
+      .select()
+      .from(stepDays)
+      .where(inArray(stepDays.date, dates));
+    // The screen polls, so only days that changed are written.
     const rows = dates
       .map((date, index) => ({ date, steps: history[index], goal }))
-      .filter(row => row.steps > 0 || row.date === today);
+      .filter(row => {
+        const stored = storedDays.find(day => day.date === row.date);
+        return (
+          row.steps > (stored?.steps ?? 0) ||
+          (row.date === today && stored?.goal !== goal)
+        );
+      });
+    if (rows.length === 0) {
+      return true;
+    }
     await database
       .insert(stepDays)
       .values(rows)
